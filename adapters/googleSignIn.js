@@ -1,0 +1,17 @@
+import { GoogleSignin, isSuccessResponse } from '@react-native-google-signin/google-signin';
+
+export function createGoogleSignIn({ webClientId, iosClientId }) {
+  GoogleSignin.configure({ webClientId, iosClientId });
+  return {
+    /** Resolves to a Google ID token, or to null if the user cancels. */
+    async getIdToken() {
+      await GoogleSignin.hasPlayServices();
+      const response = await GoogleSignin.signIn();
+      return isSuccessResponse(response) ? response.data.idToken : null;
+    },
+
+    async signOut() {
+      await GoogleSignin.signOut();
+    },
+  };
+}
