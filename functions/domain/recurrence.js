@@ -8,7 +8,8 @@ function parseLocalDate(localDate) {
   return Date.parse(`${localDate}T00:00:00Z`);
 }
 
-function formatLocalDate(epochMs) {
+/** The UTC date of `epochMs`. */
+export function formatLocalDate(epochMs) {
   return new Date(epochMs).toISOString().slice(0, 10);
 }
 

@@ -1,0 +1,2 @@
+/** `now()` returns epoch milliseconds. */
+export const systemClock = { now: () => Date.now() };
