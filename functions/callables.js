@@ -3,11 +3,13 @@ import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 
+import { accountCallables } from './account/index.js';
 import { chatCallables } from './chat/index.js';
 import { clubCallables } from './clubs/index.js';
 import { paths } from './core/paths.js';
 import { createRefusal } from './core/refusal.js';
 import { friendCallables } from './friends/index.js';
+import { moderationCallables } from './moderation/index.js';
 import { participationCallables } from './participations/index.js';
 import { runCallables } from './runs/index.js';
 
@@ -28,6 +30,8 @@ export const callables = {
   ...friendCallables,
   ...clubCallables,
   ...chatCallables,
+  ...moderationCallables,
+  ...accountCallables,
 };
 
 function parseInput(schema, data) {
