@@ -8,8 +8,10 @@ import { refreshLatestMessage } from './refreshLatestMessage.js';
 
 /** Triggers fire at least once and in any order, so this reads only the stored state. */
 export async function handleMessageCreated(dependencies, { conversationId, messageId }) {
-  const conversation = await runTransaction(dependencies, (transaction) =>
-    refreshLatestMessage(transaction, conversationId),
+  const conversation = await runTransaction(
+    dependencies,
+    (transaction) => refreshLatestMessage(transaction, conversationId),
+    { queueKey: conversationId },
   );
   // The callables that write announcements and system messages send their own notifications.
   if (!conversation || conversation.pinnedMessageId === messageId) return;

@@ -1,5 +1,6 @@
 import { sendNotifications } from '../push/sendNotifications.js';
 import { buildQuery, convertSnapshot, readDocuments } from './documents.js';
+import { runSerially } from './serialQueue.js';
 
 const MAX_ATTEMPTS = 8;
 
@@ -62,10 +63,8 @@ class BufferedTransaction {
   }
 }
 
-/** Runs `operation(transaction)` atomically, again after a lock conflict, and returns its result. */
-export async function runTransaction(dependencies, operation) {
-  const { db, clock } = dependencies;
-  const { result, notifications } = await db.runTransaction(
+function commitTransaction({ db, clock }, operation) {
+  return db.runTransaction(
     async (firestoreTransaction) => {
       const transaction = new BufferedTransaction(db, firestoreTransaction, clock.now());
       const result = await operation(transaction);
@@ -74,6 +73,20 @@ export async function runTransaction(dependencies, operation) {
     },
     { maxAttempts: MAX_ATTEMPTS },
   );
+}
+
+/**
+ * Runs `operation(transaction)` atomically, again after a lock conflict, and returns its result.
+ *
+ * Transactions that read and then write one document abort each other and back off for seconds.
+ * Those with the same `queueKey` therefore take turns within this instance. That only saves time:
+ * correctness rests on Firestore's locks, which also cover other instances.
+ */
+export async function runTransaction(dependencies, operation, { queueKey } = {}) {
+  const commit = () => commitTransaction(dependencies, operation);
+  const { result, notifications } = await (queueKey
+    ? runSerially(dependencies.db, queueKey, commit)
+    : commit());
   await Promise.all(
     notifications.map(({ recipientIds, notification }) =>
       sendNotifications(dependencies, recipientIds, notification),
@@ -85,5 +98,7 @@ export async function runTransaction(dependencies, operation) {
 /** Turns `operation(transaction, callerId, input)` into a handler that is one transaction. */
 export function createTransactionalHandler(operation) {
   return (dependencies, callerId, input) =>
-    runTransaction(dependencies, (transaction) => operation(transaction, callerId, input));
+    runTransaction(dependencies, (transaction) => operation(transaction, callerId, input), {
+      queueKey: input.runId ?? input.clubId,
+    });
 }

@@ -29,9 +29,10 @@ export class TestServer {
     this.db = getFirestore(this.app);
     this.auth = getAuth(this.app);
     this.reader = createReader(this.db);
+    this.resetDependencies();
   }
 
-  async reset() {
+  resetDependencies() {
     const pushGateway = createPushGateway(this.db);
     /** `[{ userId, category, id, title, body, path, actorId }]` */
     this.sends = [];
@@ -47,6 +48,10 @@ export class TestServer {
         },
       },
     };
+  }
+
+  async reset() {
+    this.resetDependencies();
     const databasePath = `projects/${this.projectId}/databases/(default)/documents`;
     const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${databasePath}`;
     const response = await fetch(url, { method: 'DELETE' });
