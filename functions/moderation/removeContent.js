@@ -40,8 +40,12 @@ async function removeRun(dependencies, { targetId }) {
   }
 }
 
-function removeClub(dependencies, { targetId }) {
-  return deleteClubData(dependencies, targetId);
+async function removeClub(dependencies, { targetId }) {
+  await deleteClubData(dependencies, targetId);
+  await deleteQueryResults(
+    dependencies.db,
+    moderationQueryShapes.notificationsWithPaths({ notificationPaths: [`clubs/${targetId}`] }),
+  );
 }
 
 async function removeMessage(dependencies, { targetId, conversationId, authorId }) {
