@@ -1,8 +1,8 @@
 const { withDangerousMod } = require('expo/config-plugins');
 
+const { applicationId } = require('./config/application.json');
 const { version } = require('./package.json');
 
-const APPLICATION_ID = 'app.kiezrun';
 const ACCENT_COLOR = '#3DEFE9';
 // Password reset links use another path of the same domain, and must open in the browser.
 const APP_LINK_PATH_PREFIXES = ['/__/auth/links', '/runs/', '/clubs/'];
@@ -60,14 +60,14 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: applicationId,
     // From iOS 17 the system's event editor opens without a calendar permission.
     deploymentTarget: '17.0',
     associatedDomains: [`applinks:${authDomain}`],
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APPLICATION_ID,
+    package: applicationId,
     // The cache holds meeting points and messages.
     allowBackup: false,
     googleServicesFile: googleServicesFile || undefined,

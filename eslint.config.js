@@ -74,6 +74,7 @@ module.exports = defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
     },

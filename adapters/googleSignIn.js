@@ -1,4 +1,4 @@
-import { GoogleSignin, isSuccessResponse } from '@react-native-google-signin/google-signin';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 export function createGoogleSignIn({ webClientId, iosClientId }) {
   GoogleSignin.configure({ webClientId, iosClientId });
@@ -7,7 +7,7 @@ export function createGoogleSignIn({ webClientId, iosClientId }) {
     async getIdToken() {
       await GoogleSignin.hasPlayServices();
       const response = await GoogleSignin.signIn();
-      return isSuccessResponse(response) ? response.data.idToken : null;
+      return response.type === 'success' ? response.data.idToken : null;
     },
 
     async signOut() {

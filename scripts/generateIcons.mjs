@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 
 import { BRAND_MARK } from '../constants/brandMark.js';
 import { DARK_COLORS } from '../constants/theme.js';
-import { findChromium } from './findChromium.mjs';
+import { findChromium } from './findExecutable.mjs';
 
 const { accent, textOnAccent } = DARK_COLORS;
 

@@ -1,0 +1,12 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: require.resolve('../assets/splash-icon.png') },
+};
