@@ -16,6 +16,7 @@ export const REFUSAL_REASONS = [
   'start_too_far', // The start is more than LIMITS.daysAhead days ahead.
   'repeat_until_out_of_range', // `repeatUntilDate` precedes the run, or is over a year ahead.
   'capacity_below_going', // `capacity` is less than the run's going count.
+  'meeting_point_exposed', // A following date would publish this run's new, hidden meeting point.
   'run_not_found', // The run does not exist, or the caller cannot see it.
   'run_started', // The run has started or finished.
   'run_cancelled', // The run is cancelled.

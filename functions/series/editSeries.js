@@ -1,6 +1,8 @@
 import { paths } from '../core/paths.js';
 import { queryShapes } from '../core/queryShapes.js';
+import { createRefusal } from '../core/refusal.js';
 import { getFriendIds } from '../core/users.js';
+import { isMeetingPointHidden } from '../domain/participation.js';
 import { addLocalDays, countDaysBetween } from '../domain/recurrence.js';
 import { cancelRuns } from '../runs/cancelRuns.js';
 import { editRuns, readRunFields } from '../runs/editRuns.js';
@@ -33,6 +35,18 @@ function getPropagatedChanges(previousFields, fields) {
   };
 }
 
+/** Refuses to copy a hidden meeting point to `targets`, runs or a template, that would publish it. */
+function assertMeetingPointStaysHidden(fields, sharedFields, targets) {
+  if (!('meetLat' in sharedFields) || !isMeetingPointHidden(fields.visibility)) return;
+  const visibilities = targets.map((target) => sharedFields.visibility ?? target.visibility);
+  if (!visibilities.every(isMeetingPointHidden)) {
+    throw createRefusal(
+      'meeting_point_exposed',
+      'seriesScope following would copy a hidden meeting point to an open or friends run.',
+    );
+  }
+}
+
 /** Edits the occurrence `run` to have `fields`, and applies the effects on the rest of its series. */
 export async function editSeries(transaction, { run, fields, seriesScope, repeatUntilDate }) {
   const series = await transaction.get(paths.series(run.seriesId));
@@ -53,8 +67,10 @@ export async function editSeries(transaction, { run, fields, seriesScope, repeat
   const hasSeriesChange = hasNewEnd || dayOffset !== 0 || Object.keys(sharedFields).length > 0;
   if (!hasSeriesChange) return editRuns(transaction, edits);
 
+  const followingRuns = await getFollowingOccurrences(transaction, run);
+  assertMeetingPointStaysHidden(fields, sharedFields, [...followingRuns, series.template]);
   const runsPastEnd = [];
-  for (const occurrence of await getFollowingOccurrences(transaction, run)) {
+  for (const occurrence of followingRuns) {
     const localDate = addLocalDays(occurrence.localDate, dayOffset);
     if (hasNewEnd && localDate > untilDate) runsPastEnd.push(occurrence);
     else edits.push({ run: occurrence, changedFields: { ...sharedFields, localDate } });
