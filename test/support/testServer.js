@@ -21,8 +21,9 @@ const CALL_DURATION_MS = 1000;
 /** The handlers in process, on the Firestore emulator, with a manual clock and recorded sends. */
 export class TestServer {
   constructor(projectId = `demo-kiezrun-functions-${process.env.JEST_WORKER_ID ?? 0}`) {
-    if (!process.env.FIRESTORE_EMULATOR_HOST) {
-      throw new Error('FIRESTORE_EMULATOR_HOST is not set. Run these tests through `npm test`.');
+    // Without these, firebase-admin would address the production services.
+    if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+      throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set.');
     }
     this.projectId = projectId;
     this.app = initializeApp({ projectId }, randomUUID());
@@ -92,6 +93,7 @@ export class TestServer {
 
   /** Returns every document's fields, by path. */
   async dumpDatabase() {
+    // An empty collection id selects every collection, at any depth.
     const { docs } = await this.db.collectionGroup('').get();
     return Object.fromEntries(docs.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
   }
@@ -127,9 +129,32 @@ export class TestServer {
     return runs.sort((a, b) => a.startsAt.toMillis() - b.startsAt.toMillis());
   }
 
+  async getScheduledDates(seriesId) {
+    const runs = await this.getOccurrences(seriesId);
+    return runs.filter(({ status }) => status === 'scheduled').map(({ localDate }) => localDate);
+  }
+
+  /** Returns each waitlisted user's position, by user id. */
+  async getWaitlist(runId) {
+    const rows = await this.listDocuments('participations', [
+      ['runId', '==', runId],
+      ['state', '==', 'waitlisted'],
+    ]);
+    return Object.fromEntries(
+      rows.map(({ userId, waitlistPosition }) => [userId, waitlistPosition]),
+    );
+  }
+
   /** Returns the sends since the last call of this method. */
   takeSends() {
     return this.sends.splice(0);
+  }
+
+  /** Like `takeSends`, but returns only the recipient of each send, sorted. */
+  takeRecipientIds() {
+    return this.takeSends()
+      .map(({ userId }) => userId)
+      .sort();
   }
 
   /** Writes profiles, each named after its id, with every notification category enabled. */
@@ -147,6 +172,15 @@ export class TestServer {
   async createRun(hostId, overrides) {
     const { runId } = await this.call(hostId, 'createRun', buildRun(overrides));
     return runId;
+  }
+
+  /** Returns `{ runId, seriesId }`. */
+  createSeries(hostId, repeatUntilDate, overrides) {
+    return this.call(hostId, 'createRun', buildRun({ repeatUntilDate, ...overrides }));
+  }
+
+  updateRun(hostId, runId, changedFields, seriesScope = 'single') {
+    return this.call(hostId, 'updateRun', { runId, seriesScope, changedFields });
   }
 
   /** Joins one after another, in the given order. */
