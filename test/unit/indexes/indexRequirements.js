@@ -1,6 +1,4 @@
-// The emulator runs any query without an index, so this module restates production's requirements:
-// https://firebase.google.com/docs/firestore/query-data/index-overview
-//
+// The emulator runs any query without an index, so this module restates production's requirements.
 // An index is compared by its key, such as `runs COLLECTION: status ASCENDING, startsAt ASCENDING`.
 
 const EQUALITY_OPERATORS = ['==', 'in'];
