@@ -1,0 +1,93 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
+import { createStylesHook } from '../contexts/ThemeContext';
+import { useAction } from '../hooks/useAction';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * A row with an `icon` tile or a `leading` element. `accessory` is part of the pressable area and
+ * replaces the chevron; `actions` are controls of their own beside it.
+ */
+export function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  isDestructive = false,
+  accessory,
+  actions,
+  onPress,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const [runAction, isPending] = useAction(onPress);
+  const hasChevron = onPress && !actions && accessory === undefined;
+  const content = (
+    <>
+      {icon && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} color={isDestructive ? 'error' : 'accentText'} />
+        </View>
+      )}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'textPrimary'}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {isPending && <ActivityIndicator aria-hidden />}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="textMuted" /> : accessory}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => runAction()} style={styles.main} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // With large text or on a narrow screen, the actions wrap below the title.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    paddingVertical: 5,
+  },
+  main: {
+    flexGrow: 1,
+    flexBasis: 140,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceControl,
+  },
+  texts: { flex: 1, gap: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

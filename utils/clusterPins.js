@@ -1,0 +1,55 @@
+import Supercluster from 'supercluster';
+
+import { getBounds } from './mapRegions';
+
+const TILE_SIZE = 256;
+const CLUSTER_RADIUS_POINTS = 64;
+const MAX_CLUSTER_ZOOM = 17;
+
+/** The Web Mercator zoom level at which `region` fills a view of `viewWidth` points. */
+export function getZoom(region, viewWidth) {
+  const zoom = Math.log2((360 * viewWidth) / (TILE_SIZE * region.longitudeDelta));
+  return Math.min(Math.max(Math.floor(zoom), 0), MAX_CLUSTER_ZOOM);
+}
+
+/**
+ * Groups `pins` (`{ id, lat, lng }`) that would overlap at `zoom`. Returns `{ id, lat, lng, pins }` for
+ * each group in and around `region`. Only the one zoom level is indexed.
+ */
+export function clusterPins(pins, region, zoom) {
+  const index = new Supercluster({
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_SIZE,
+    minZoom: zoom,
+    maxZoom: zoom,
+  }).load(
+    pins.map((pin) => ({
+      type: 'Feature',
+      properties: pin,
+      geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+    })),
+  );
+  const paddedRegion = {
+    ...region,
+    latitudeDelta: region.latitudeDelta * 1.5,
+    longitudeDelta: region.longitudeDelta * 1.5,
+  };
+
+  return index.getClusters(getBounds(paddedRegion), zoom).map((feature) => {
+    const { cluster, cluster_id: clusterId } = feature.properties;
+    const leaves = cluster ? index.getLeaves(clusterId, Infinity) : [feature];
+    const [lng, lat] = feature.geometry.coordinates;
+    const groupPins = leaves.map(({ properties }) => properties);
+    return { id: groupPins[0].id, lat, lng, pins: groupPins };
+  });
+}
+
+/** The span in degrees of longitude that separates `pins`; 0 when zooming in would not. */
+export function getExpansionSpan(pins, region, viewWidth) {
+  const getExtent = (name) =>
+    Math.max(...pins.map((pin) => pin[name])) - Math.min(...pins.map((pin) => pin[name]));
+  const extent = Math.max(getExtent('lng'), getExtent('lat') * 1.6);
+  const minSeparableExtent = (360 * CLUSTER_RADIUS_POINTS) / (TILE_SIZE * 2 ** MAX_CLUSTER_ZOOM);
+  if (extent < minSeparableExtent || getZoom(region, viewWidth) === MAX_CLUSTER_ZOOM) return 0;
+  return Math.min(extent * 2, region.longitudeDelta / 2);
+}
