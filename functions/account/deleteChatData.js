@@ -1,9 +1,7 @@
 import { refreshLatestMessage } from '../chat/refreshLatestMessage.js';
-import { deleteQueryResults } from '../core/deleteQueryResults.js';
-import { PAGE_SIZE } from '../core/paging.js';
+import { deleteQueryResults, forEachDocument, PAGE_SIZE } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { runTransaction } from '../core/transaction.js';
-import { forEachDocument } from './forEachDocument.js';
 import { accountQueryShapes } from './queryShapes.js';
 
 /** The conversation goes last, because a repeated call finds the messages through it. */

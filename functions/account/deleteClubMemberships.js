@@ -1,10 +1,9 @@
 import { getAdminIds, isActiveAdmin } from '../clubs/clubChecks.js';
 import { deleteClubMember } from '../clubs/clubMembers.js';
 import { deleteClubData } from '../clubs/deleteClub.js';
-import { drainQuery, PAGE_SIZE } from '../core/paging.js';
+import { drainQuery, forEachDocument, PAGE_SIZE } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { runTransaction } from '../core/transaction.js';
-import { forEachDocument } from './forEachDocument.js';
 import { accountQueryShapes } from './queryShapes.js';
 
 async function isSoleAdmin(transaction, member) {

@@ -1,8 +1,7 @@
-import { PAGE_SIZE } from '../core/paging.js';
+import { forEachDocument, PAGE_SIZE } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { runTransaction } from '../core/transaction.js';
 import { endFriendship } from '../friends/friendships.js';
-import { forEachDocument } from './forEachDocument.js';
 import { accountQueryShapes } from './queryShapes.js';
 
 function deleteFriendship(dependencies, { requesterId, addresseeId }) {

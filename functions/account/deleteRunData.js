@@ -1,5 +1,4 @@
-import { deleteQueryResults } from '../core/deleteQueryResults.js';
-import { forEachPage } from '../core/paging.js';
+import { deleteQueryResults, forEachPage } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { runTransaction } from '../core/transaction.js';
 import { eraseRuns, MAX_RUNS_PER_ERASURE } from '../moderation/eraseRuns.js';

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { deleteQueryResults } from '../core/deleteQueryResults.js';
+import { deleteQueryResults } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { createRefusal } from '../core/refusal.js';
 import { runTransaction } from '../core/transaction.js';

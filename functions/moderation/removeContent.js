@@ -1,8 +1,7 @@
 import { refreshLatestMessage } from '../chat/refreshLatestMessage.js';
 import { deleteClubData } from '../clubs/deleteClub.js';
-import { deleteQueryResults } from '../core/deleteQueryResults.js';
 import { createReader } from '../core/documents.js';
-import { forEachPage } from '../core/paging.js';
+import { deleteQueryResults, forEachPage } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { runTransaction } from '../core/transaction.js';
 import { DEFAULT_CITY_ID, getCity } from '../domain/cities.js';
