@@ -48,6 +48,8 @@ function createScreensProject(platform) {
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 module.exports = {
+  // Jest's default leaves one core idle, which doubles the time on a machine with two.
+  maxWorkers: 2,
   testTimeout: 30_000,
   projects: [
     ...['unit', 'rules', 'functions'].map(createNodeProject),
