@@ -7,6 +7,9 @@ const DEFAULT_GROUP_CAPACITY = 100;
 
 const getGroupName = (key) => (key.includes('/') ? key.split('/')[0] : null);
 
+// A full disk costs the offline copy, and must not also block posting, sending or signing out.
+const logStorageError = (error) => console.warn('AsyncStorage operation failed.', error);
+
 function parseEntry(json) {
   try {
     const entry = JSON.parse(json);
@@ -34,14 +37,17 @@ async function loadEntries(storage, keyPrefix) {
   return values;
 }
 
-/** One user's cache, draft and outbox. Reads are synchronous; writes resolve once persisted. */
+/**
+ * One user's cache, draft and outbox. Reads are synchronous. Writes resolve once persisted, and never
+ * reject: if the storage fails, the value is kept in memory only.
+ */
 export async function openLocalStore(storage, userId) {
   const keyPrefix = `${USER_KEY_PREFIX}${userId}:`;
-  const values = await loadEntries(storage, keyPrefix);
+  const values = (await loadEntries(storage, keyPrefix).catch(logStorageError)) ?? new Map();
   let isCleared = false;
 
   async function remove(key) {
-    if (values.delete(key)) await storage.removeItem(keyPrefix + key);
+    if (values.delete(key)) await storage.removeItem(keyPrefix + key).catch(logStorageError);
   }
 
   async function evictOldest(groupName) {
@@ -58,7 +64,8 @@ export async function openLocalStore(storage, userId) {
     values.set(key, value);
     if (isUnchanged) return;
 
-    await storage.setItem(keyPrefix + key, JSON.stringify({ savedAt: Date.now(), value }));
+    const json = JSON.stringify({ savedAt: Date.now(), value });
+    await storage.setItem(keyPrefix + key, json).catch(logStorageError);
     if (isNew && getGroupName(key)) await evictOldest(getGroupName(key));
   }
 

@@ -31,6 +31,7 @@ function observeMessages(db, { shape }, callbacks) {
   let documents = [];
   let hasMore = false;
   let isLoadingMore = false;
+  let isClosed = false;
 
   const publish = () => callbacks.onData({ data: documents.map(readMessage), hasMore });
 
@@ -51,18 +52,24 @@ function observeMessages(db, { shape }, callbacks) {
     const cursor = documents.at(-1);
     try {
       const page = await getDocsFromServer(buildQuery(db, shape, cursor));
-      if (documents.at(-1)?.id !== cursor.id) return;
+      if (isClosed || documents.at(-1)?.id !== cursor.id) return;
       documents = [...documents, ...page.docs];
       hasMore = page.size === shape.limit;
       publish();
     } catch (error) {
-      callbacks.onError(error);
+      if (!isClosed) callbacks.onError(error);
     } finally {
       isLoadingMore = false;
     }
   }
 
-  const unsubscribe = listenToServer(buildQuery(db, shape), onServerSnapshot, callbacks);
+  const removeListener = listenToServer(buildQuery(db, shape), onServerSnapshot, callbacks);
+
+  function unsubscribe() {
+    isClosed = true;
+    removeListener();
+  }
+
   return { loadMore, unsubscribe };
 }
 
@@ -99,9 +106,9 @@ export async function deliverMessage(db, senderId, { clientId, conversationId, b
   try {
     await setDoc(messageRef, { conversationId, senderId, body, kind: 'user', sentAt, clientId });
     return true;
-  } catch (error) {
-    if (!isPermissionDenied(error)) throw error;
-    // The rules also deny a second write of a message whose acknowledgement was lost.
+  } catch {
+    // The SDK retries transient errors itself, so this one is permanent. It may also be the rules'
+    // denial of a second write of a message whose acknowledgement was lost.
     return hasMessage(messageRef);
   }
 }

@@ -40,8 +40,8 @@ export function createOutbox({ localStore, deliver }) {
     try {
       while (isStarted && findNextMessage()) {
         const message = findNextMessage();
-        // A full disk must not keep a message from being sent.
-        await Promise.allSettled([pendingWrite]);
+        await pendingWrite;
+        if (!isStarted) return;
         const isDelivered = await deliver(message);
         if (isStarted) await (isDelivered ? remove : markFailed)(message.clientId);
       }

@@ -19,13 +19,14 @@ export function parseDistance(text) {
 
 /** Accepts a comma, a period or no separator, because a phone's number pad has no colon. */
 export function parsePace(text) {
-  const paceText = normalizeText(text)
-    .replace(/\s*(min)?\s*(\/\s*km)?$/, '')
-    .replace(/["”'’′]+$/, '');
+  // Replaced before normalizing, which would decompose the acute accent.
+  const paceText = normalizeText(text.replace(/[´‘’′]/g, "'"))
+    .replace(/\s*(min|s)?\s*(\/\s*km)?$/, '')
+    .replace(/["”'′]+$/, '');
   if (!paceText) return { errorText: 'Enter a pace, like 5:30.' };
 
   const match =
-    paceText.match(/^(\d{1,2})(?:\s*[:.,'’′ ]\s*(\d{0,2}))?$/) ??
+    paceText.match(/^(\d{1,2})(?:\s*(?:[:.,' ]|min|m)\s*(\d{0,2}))?$/) ??
     paceText.match(/^(\d{1,2})(\d{2})$/);
   if (!match) return { errorText: 'Type the pace as minutes and seconds, like 5:30 or 530.' };
 
@@ -46,7 +47,7 @@ export function parseCapacity(text) {
 export function parseEmail(text) {
   const email = text.trim().toLowerCase();
   if (!email) return { errorText: 'Enter your email address.' };
-  if (!/^[^\s@]+@[^\s@,]+\.[^\s@.,]+$/.test(email)) {
+  if (!/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/.test(email)) {
     return { errorText: 'Type a full email address, like name@example.com.' };
   }
   return { value: email };
