@@ -5,6 +5,10 @@ const USER_KEY_PREFIX = 'kiezrun:v1:user:';
 const GROUP_CAPACITIES = { runs: 300, messages: 40 };
 const DEFAULT_GROUP_CAPACITY = 100;
 
+// The names and groups that the server cannot restore.
+const LOCAL_ONLY_KEY_PATTERN =
+  /:(outbox|runDraft|messageDrafts\/|deviceToken|hasRequestedPermission)/;
+
 const getGroupName = (key) => (key.includes('/') ? key.split('/')[0] : null);
 
 // A full disk costs the offline copy, and must not also block posting, sending or signing out.
@@ -76,4 +80,13 @@ export async function openLocalStore(storage, userId) {
   }
 
   return { read: (key) => values.get(key), write, remove, clear };
+}
+
+/** Call it with no store open. A cached value that fails to render would fail at every start. */
+export async function removeCachedData(storage) {
+  const isCacheKey = (key) => key.startsWith(USER_KEY_PREFIX) && !LOCAL_ONLY_KEY_PATTERN.test(key);
+  await storage
+    .getAllKeys()
+    .then((storageKeys) => storage.multiRemove(storageKeys.filter(isCacheKey)))
+    .catch(logStorageError);
 }

@@ -9,19 +9,28 @@ import { countDaysBetween } from 'kiezrun-functions/domain/recurrence';
 const MINUTE_MS = 60 * 1000;
 const formattersByTimezone = new Map();
 
+// On iOS, Hermes formats only numeric en-US parts reliably.
+const FORMAT_OPTIONS = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
+
+/** Falls back to the phone's zone when an old system lacks `timezone`, such as Europe/Kyiv. */
+function createFormatter(timezone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone: timezone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+  }
+}
+
 function getFormatter(timezone) {
   if (!formattersByTimezone.has(timezone)) {
-    // On iOS, Hermes formats only numeric en-US parts reliably.
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: timezone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-    formattersByTimezone.set(timezone, formatter);
+    formattersByTimezone.set(timezone, createFormatter(timezone));
   }
   return formattersByTimezone.get(timezone);
 }

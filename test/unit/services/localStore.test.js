@@ -1,5 +1,5 @@
 import { writeDeviceSetting } from '../../../services/deviceSettings';
-import { openLocalStore } from '../../../services/localStore';
+import { openLocalStore, removeCachedData } from '../../../services/localStore';
 import { createFakeStorage } from '../../fakes/fakeStorage';
 
 const MESSAGE_GROUP_CAPACITY = 40;
@@ -59,6 +59,14 @@ test.each(['{"savedAt":1,"val', '', 'null', '42', '{"value":1}'])(
     expect(await storage.getAllKeys()).not.toContain(storageKey);
   },
 );
+
+test('removeCachedData keeps only what the server cannot restore', async () => {
+  const keptKeys = ['outbox', 'runDraft', 'messageDrafts/1', 'deviceToken'];
+  const keys = [...keptKeys, 'runs/1', 'messages/1', 'ownProfile'];
+  for (const key of keys) await store.write(key, 'value');
+  await removeCachedData(storage);
+  expect(keys.filter((await reopenStore()).read)).toEqual(keptKeys);
+});
 
 describe('eviction', () => {
   test('drops the least recently written entry of a full group, and nothing else', async () => {

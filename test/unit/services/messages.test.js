@@ -6,6 +6,7 @@ import { flushResponses, openTestSession, subscribeToSource } from './testSessio
 jest.mock('firebase/firestore', () => require('../../fakes/firebase/firestore'));
 
 const MESSAGES_PATH = `conversations/${RUN_ID}/messages`;
+const PAGE_SIZE = getMessagesSource(RUN_ID).shape.limit;
 
 let session;
 let db;
@@ -31,9 +32,9 @@ async function loadOlderPage(chat) {
   await flushResponses();
 }
 
-test('opens on the latest 30 messages, newest first', async () => {
+test('opens on the latest page, newest first', async () => {
   const chat = await openChat(70);
-  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 41));
+  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 71 - PAGE_SIZE));
   expect(chat.getState().hasMore).toBe(true);
 });
 
@@ -50,7 +51,7 @@ test('two requests for the older page load it once', async () => {
   const chat = await openChat(70);
   chat.loadMore();
   await loadOlderPage(chat);
-  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 11));
+  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 71 - 2 * PAGE_SIZE));
 });
 
 test('keeps the messages that new ones push out of the latest page', async () => {
@@ -82,14 +83,17 @@ test('keeps its messages when the older page fails to load', async () => {
   const chat = await openChat(40);
   db.setReachable(false);
   await loadOlderPage(chat);
-  expect(chat.getState()).toMatchObject({ data: { length: 30 }, error: { code: 'unavailable' } });
+  expect(chat.getState()).toMatchObject({
+    data: { length: PAGE_SIZE },
+    error: { code: 'unavailable' },
+  });
 });
 
 test('caches the latest page only', async () => {
   await loadOlderPage(await openChat(70));
   db.setReachable(false);
   const chat = await subscribeToSource(await openTestSession(session), getMessagesSource(RUN_ID));
-  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 41));
+  expect(chat.getValues('body')).toEqual(getDescendingRange(70, 71 - PAGE_SIZE));
 });
 
 test('an older page that arrives after the chat closed does not refill an erased cache', async () => {

@@ -19,6 +19,10 @@ test.each([
   expect(getLocalDateTime(Date.parse(instant), timezone)).toEqual({ localDate, localTime });
 });
 
+test('a zone that the phone does not know falls back to its own', () => {
+  expect(getLocalDateTime(NOW, 'Europe/Renamed')).toMatchObject({ localTime: '09:00' });
+});
+
 test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])('a date keeps its day in %s', (timezone) => {
   setPhoneTimezone(timezone);
   expect(formatLocalDate('2027-03-16')).toBe('Tue 16 Mar');
