@@ -23,8 +23,17 @@ export function useRunList({ scope: { field, value }, filters = NO_FILTERS, page
   const [isRefreshRequested, setIsRefreshRequested] = useState(false);
 
   const endsAt = getPeriodEnd(filters.period, now);
+  const { distance, pace } = filters;
   const { states, retry, loadMore } = useLiveDataList(
-    getRunListSources({ scope: { field, value }, friendIds, openedAt, endsAt, pageSize }),
+    getRunListSources({
+      scope: { field, value },
+      friendIds,
+      openedAt,
+      endsAt,
+      distance,
+      pace,
+      pageSize,
+    }),
   );
 
   const { runs, nextSourceIndex } = useMemo(() => {

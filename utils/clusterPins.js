@@ -5,6 +5,8 @@ import { getBounds } from './mapRegions';
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 64;
 const MAX_CLUSTER_ZOOM = 17;
+// Each pin's neighbor search scans a whole leaf of the index, which holds 64 pins by default.
+const INDEX_LEAF_SIZE = 16;
 
 /** The Web Mercator zoom level at which `region` fills a view of `viewWidth` points. */
 export function getZoom(region, viewWidth) {
@@ -20,6 +22,7 @@ export function clusterPins(pins, region, zoom) {
   const index = new Supercluster({
     radius: CLUSTER_RADIUS_POINTS,
     extent: TILE_SIZE,
+    nodeSize: INDEX_LEAF_SIZE,
     minZoom: zoom,
     maxZoom: zoom,
   }).load(

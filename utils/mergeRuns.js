@@ -1,6 +1,12 @@
-/** The order of the run queries: by start, then by document id. */
+/** The order of the run queries: by start, distance, pace and document id. */
 export function compareRuns(a, b) {
-  return a.startsAt - b.startsAt || Number(a.id > b.id) - Number(a.id < b.id);
+  return (
+    a.startsAt - b.startsAt ||
+    a.distanceKm - b.distanceKm ||
+    a.paceFromSec - b.paceFromSec ||
+    a.paceToSec - b.paceToSec ||
+    Number(a.id > b.id) - Number(a.id < b.id)
+  );
 }
 
 /**
