@@ -12,6 +12,7 @@ import {
 } from 'firebase/auth';
 
 import { readDeviceSetting, removeDeviceSetting, writeDeviceSetting } from './deviceSettings';
+import { removeCachedData } from './localStore';
 
 export {
   createUserWithEmailAndPassword as createPasswordAccount,
@@ -32,8 +33,13 @@ export function observeUser({ auth, storage }, onUser) {
 
   return onAuthStateChanged(auth, (user) => {
     hasFirebaseAnswered = true;
-    if (user) writeDeviceSetting(storage, 'lastUserId', user.uid);
-    else removeDeviceSetting(storage, 'lastUserId');
+    if (user) {
+      writeDeviceSetting(storage, 'lastUserId', user.uid);
+    } else {
+      removeDeviceSetting(storage, 'lastUserId');
+      // Firebase also ends a session by itself, when it revokes the token.
+      removeCachedData(storage);
+    }
     onUser(user && { userId: user.uid, displayName: user.displayName });
   });
 }

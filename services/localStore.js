@@ -82,7 +82,7 @@ export async function openLocalStore(storage, userId) {
   return { read: (key) => values.get(key), write, remove, clear };
 }
 
-/** Call it with no store open. A cached value that fails to render would fail at every start. */
+/** Removes every entry that the server can restore. An open store does not notice the removal. */
 export async function removeCachedData(storage) {
   const isCacheKey = (key) => key.startsWith(USER_KEY_PREFIX) && !LOCAL_ONLY_KEY_PATTERN.test(key);
   await storage

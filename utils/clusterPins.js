@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import { getBounds } from './mapRegions';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS_POINTS = 64;
+const CLUSTER_RADIUS_POINTS = 60;
 const MAX_CLUSTER_ZOOM = 17;
 // Each pin's neighbor search scans a whole leaf of the index, which holds 64 pins by default.
 const INDEX_LEAF_SIZE = 16;
@@ -11,7 +11,7 @@ const INDEX_LEAF_SIZE = 16;
 /** The Web Mercator zoom level at which `region` fills a view of `viewWidth` points. */
 export function getZoom(region, viewWidth) {
   const zoom = Math.log2((360 * viewWidth) / (TILE_SIZE * region.longitudeDelta));
-  return Math.min(Math.max(Math.floor(zoom), 0), MAX_CLUSTER_ZOOM);
+  return Math.min(Math.max(Math.round(zoom), 0), MAX_CLUSTER_ZOOM);
 }
 
 /**

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addBlock, addMessage, addNotification, addRun, RUN_ID } from '../../fakes/documents';
 import { TEST_PASSWORD } from '../../fakes/firebase/auth';
 import { createFirebaseError } from '../../fakes/firebase/errors';
+import { MEETING_POINT } from '../../support/builders';
 import { app } from '../support/testApp';
 import {
   advanceTime,
@@ -94,6 +95,16 @@ describe('Signing out', () => {
       expect(app.db.get('pushSettings/lena').deviceTokens).toEqual(['other-phone']);
     },
   );
+
+  test('through a revoked token erases the cached meeting points', async () => {
+    addRun(app.db, { visibility: 'private', viewerState: 'going' });
+    await app.launch();
+    expect(app.adapters.storage.getContents()).toContain(MEETING_POINT.meetAddress);
+
+    act(() => app.auth.setUser(null));
+    await flushUpdates();
+    expect(app.adapters.storage.getContents()).not.toContain(MEETING_POINT.meetAddress);
+  });
 
   test('leaves the next user no cache, draft, message, reminder or notification', async () => {
     const { pushGateway, storage } = app.adapters;

@@ -132,19 +132,23 @@ describe('A run chat', () => {
     expect(app.db.get(statePath).lastReadAt).toEqual(app.db.list(MESSAGES_PATH)[0].sentAt);
   });
 
-  test('leaves the screen and the storage on removal, without a further answer', async () => {
-    addMessage(app.db, { body: 'The door code is 4711' });
-    await app.launch(CHAT_PATH);
-    expect(screen.getByText('The door code is 4711')).toBeOnTheScreen();
+  test.each(['request', 'private'])(
+    'of a %s run is erased on removal, without a further answer',
+    async (visibility) => {
+      app.db.update(`runs/${RUN_ID}`, { visibility });
+      addMessage(app.db, { body: 'The door code is 4711' });
+      await app.launch(CHAT_PATH);
+      expect(screen.getByText('The door code is 4711')).toBeOnTheScreen();
 
-    app.db.stalledPaths.add(`participations/${RUN_ID}_lena`);
-    setParticipation(app.db, { state: 'removed' });
-    app.db.update(`conversations/${RUN_ID}`, { memberIds: ['mara'] });
-    await flushUpdates();
-    const memberOnlyText = new RegExp(`door code|${MEETING_POINT.meetAddress}`);
-    expect(screen.queryByText(memberOnlyText, { includeHiddenElements: true })).toBeNull();
-    expect(app.adapters.storage.getContents()).not.toMatch(memberOnlyText);
-  });
+      app.db.stalledPaths.add(`participations/${RUN_ID}_lena`);
+      setParticipation(app.db, { state: 'removed' });
+      app.db.update(`conversations/${RUN_ID}`, { memberIds: ['mara'] });
+      await flushUpdates();
+      const memberOnlyText = new RegExp(`door code|${MEETING_POINT.meetAddress}`);
+      expect(screen.queryByText(memberOnlyText, { includeHiddenElements: true })).toBeNull();
+      expect(app.adapters.storage.getContents()).not.toMatch(memberOnlyText);
+    },
+  );
 
   test('is unavailable to a pending user', async () => {
     setParticipation(app.db, { state: 'requested' });
