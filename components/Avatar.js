@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ARTWORK_COLORS, FONTS } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 import { getInitials, selectByHash } from '../utils/text';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Shows `photoUrl`, else the initials of `name` on a color derived from `id`. */
@@ -15,15 +16,15 @@ export function Avatar({ id, name, photoUrl, size = 44, isSquare = false, style 
     borderRadius: isSquare ? size * 0.28 : size / 2,
     backgroundColor: name ? selectByHash(ARTWORK_COLORS.avatars, id) : colors.surfaceControl,
   };
-  const initialsSize = { fontSize: size * 0.38, lineHeight: size * 0.5 };
+  const initialsSize = { fontSize: size * 0.35, lineHeight: size * 0.5 };
 
   return (
     <View aria-hidden style={[styles.avatar, shape, style]}>
-      {photoUrl ? (
-        <Image alt="" source={photoUrl} style={StyleSheet.absoluteFill} />
-      ) : (
+      {photoUrl && <Image alt="" source={photoUrl} style={StyleSheet.absoluteFill} />}
+      {!photoUrl && !name && <Icon name="person" size={size * 0.45} color="textMuted" />}
+      {!photoUrl && Boolean(name) && (
         <Text maxFontSizeMultiplier={1} style={[styles.initials, initialsSize]}>
-          {getInitials(name ?? '')}
+          {getInitials(name)}
         </Text>
       )}
     </View>

@@ -36,7 +36,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     borderRadius: RADII.capsule,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN } from '../constants/layout';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function Header({ leading, title, subtitle, isLarge = false, trailing }) {
+/** The right end holds a `trailing` element, or `iconButton`, which is `IconButton` props. */
+export function Header({ leading, title, subtitle, isLarge = false, trailing, iconButton }) {
   return (
-    <View style={[styles.header, !leading && styles.withoutLeading]}>
+    <View style={[styles.header, !leading && styles.withoutLeading, iconButton && styles.withIcon]}>
       {leading}
       <View style={styles.texts}>
         {Boolean(title) && (
@@ -30,6 +32,7 @@ export function Header({ leading, title, subtitle, isLarge = false, trailing }) 
         )}
       </View>
       {trailing}
+      {iconButton && <IconButton {...iconButton} />}
     </View>
   );
 }
@@ -44,5 +47,6 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_MARGIN,
   },
   withoutLeading: { paddingLeft: SCREEN_MARGIN },
+  withIcon: { paddingRight: 6 },
   texts: { flex: 1 },
 });

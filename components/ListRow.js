@@ -9,11 +9,12 @@ import { Touchable } from './Touchable';
 
 /**
  * A row with an `icon` tile or a `leading` element. `accessory` is part of the pressable area and
- * replaces the chevron; `actions` are controls of their own beside it.
+ * replaces the chevron; `leadingAction` and `actions` are controls of their own beside it.
  */
 export function ListRow({
   icon,
   leading,
+  leadingAction,
   title,
   subtitle,
   isDestructive = false,
@@ -50,6 +51,7 @@ export function ListRow({
 
   return (
     <View style={styles.row}>
+      {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
       {onPress ? (
         <Touchable onPress={() => runAction()} style={styles.main} {...touchableProps}>
           {content}
@@ -74,7 +76,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   main: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 120,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,6 +90,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceControl,
   },
+  leadingAction: { marginRight: 4 },
   texts: { flex: 1, gap: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

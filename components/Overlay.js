@@ -1,9 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useOverlayRegistration } from '../contexts/OverlayContext';
 import { useBackButton } from '../hooks/useBackButton';
+
+const ENTER_ANIMATION = FadeIn.duration(140);
 
 /**
  * A modal layer above the navigator. It is a portal rather than a native modal, because iOS refuses
@@ -18,7 +21,8 @@ export function Overlay({ label, onClose, children }) {
 
   return (
     <Portal>
-      <View
+      <Animated.View
+        entering={ENTER_ANIMATION}
         role="dialog"
         aria-modal
         aria-label={label}
@@ -26,7 +30,7 @@ export function Overlay({ label, onClose, children }) {
         style={StyleSheet.absoluteFill}
       >
         {children}
-      </View>
+      </Animated.View>
     </Portal>
   );
 }

@@ -17,8 +17,8 @@ export function SwitchRow({ icon, title, subtitle, value, isDisabled = false, on
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
-          hitSlop={12}
           thumbColor={ARTWORK_COLORS.text}
+          activeThumbColor={ARTWORK_COLORS.text}
           trackColor={{ false: colors.textMuted, true: colors.accent }}
         />
       }

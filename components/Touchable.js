@@ -10,4 +10,4 @@ export function Touchable({ style, ...pressableProps }) {
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.7, transform: [{ scale: 0.985 }] } });

@@ -10,7 +10,7 @@ export function OverlayProvider({ children }) {
   return (
     <OverlayContext value={setOverlayCount}>
       <PortalProvider>
-        <View style={styles.content} aria-hidden={overlayCount > 0}>
+        <View collapsable={false} style={styles.content} aria-hidden={overlayCount > 0}>
           {children}
         </View>
       </PortalProvider>

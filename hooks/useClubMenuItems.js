@@ -51,11 +51,6 @@ export function useClubMenuItems(club, isAdmin) {
     ];
   }
   return [
-    {
-      icon: 'add',
-      title: 'Post a club run',
-      onPress: () => navigation.navigate('PostRun', { clubId }),
-    },
     { icon: 'exit-outline', title: 'Leave club', onPress: confirmLeave },
     { icon: 'trash-outline', title: 'Delete club', isDestructive: true, onPress: confirmDeletion },
   ];

@@ -1,4 +1,5 @@
-import { useQueries } from '@tanstack/react-query';
+import { skipToken, useQueries } from '@tanstack/react-query';
+import isEqual from 'react-fast-compare';
 
 import { useSession } from '../contexts/SessionContext';
 import { useViewer } from '../contexts/ViewerContext';
@@ -10,9 +11,43 @@ import {
 import { getPartnerId } from '../utils/chat';
 import { useLiveData, useLiveDataList } from './useLiveData';
 
+/**
+ * The query for one conversation's unread count. The last count is stored, so it is not fetched again
+ * until a message arrives or is read, and it stands in meanwhile and offline.
+ */
+function getUnreadCountQuery(
+  { db, localStore, userId },
+  { conversation, readState, blockedUserIds },
+) {
+  const { id: conversationId, memberIds, latestMessage } = conversation;
+  const lastReadAt = readState.data?.lastReadAt ?? 0;
+  const ignoredSenderIds = [userId, ...blockedUserIds.filter((id) => memberIds.includes(id))];
+  const range = { conversationId, lastReadAt, ignoredSenderIds };
+  const queryKey = ['unreadCount', range, latestMessage.id];
+  if (readState.isLoading || latestMessage.sentAt <= lastReadAt) {
+    return { queryKey, queryFn: skipToken, placeholderData: 0 };
+  }
+
+  const storeKey = `unreadCounts/${conversationId}`;
+  const stored = localStore.read(storeKey);
+  const storedCount = isEqual(stored?.range, range) ? stored.count : null;
+  const minCount = ignoredSenderIds.includes(latestMessage.senderId) ? 0 : 1;
+  return {
+    queryKey,
+    async queryFn() {
+      if (storedCount !== null && stored.messageId === latestMessage.id) return storedCount;
+      const count = await countUnreadMessages(db, range);
+      localStore.write(storeKey, { range, messageId: latestMessage.id, count });
+      return count;
+    },
+    placeholderData: Math.max(storedCount ?? 0, minCount),
+    staleTime: Infinity,
+  };
+}
+
 /** The viewer's conversations that have a message, latest first, with `unreadCount` and `isMuted`. */
 export function useConversations() {
-  const { db } = useSession();
+  const session = useSession();
   const { userId, blockedUserIds } = useViewer();
   const list = useLiveData(getConversationsSource(userId));
   const conversations = (list.data ?? []).filter(
@@ -21,32 +56,16 @@ export function useConversations() {
   const { states: readStates } = useLiveDataList(
     conversations.map(({ id }) => getConversationStateSource(userId, id)),
   );
+  const queries = conversations.map((conversation, index) =>
+    getUnreadCountQuery(session, { conversation, readState: readStates[index], blockedUserIds }),
+  );
+  const counts = useQueries({ queries });
 
-  const ranges = conversations.map(({ id, memberIds, latestMessage }, index) => {
-    const lastReadAt = readStates[index].data?.lastReadAt ?? 0;
-    const ignoredSenderIds = [userId, ...blockedUserIds.filter((id) => memberIds.includes(id))];
-    const hasNewMessages = !readStates[index].isLoading && latestMessage.sentAt > lastReadAt;
-    return { conversationId: id, lastReadAt, ignoredSenderIds, latestMessage, hasNewMessages };
-  });
-  const counts = useQueries({
-    queries: ranges.map((range) => ({
-      queryKey: ['unreadCount', range],
-      queryFn: () => countUnreadMessages(db, range),
-      enabled: range.hasNewMessages,
-      staleTime: Infinity,
-    })),
-  });
-
-  const data = conversations.map((conversation, index) => {
-    const { hasNewMessages, ignoredSenderIds, latestMessage } = ranges[index];
-    // Until the count arrives, and offline, the latest message is the only one known to be unread.
-    const minUnreadCount = Number(!ignoredSenderIds.includes(latestMessage.senderId));
-    return {
-      ...conversation,
-      isMuted: readStates[index].data?.isMuted ?? false,
-      unreadCount: hasNewMessages ? (counts[index].data ?? minUnreadCount) : 0,
-    };
-  });
+  const data = conversations.map((conversation, index) => ({
+    ...conversation,
+    isMuted: readStates[index].data?.isMuted ?? false,
+    unreadCount: counts[index].data ?? queries[index].placeholderData,
+  }));
   return { ...list, data };
 }
 

@@ -14,7 +14,7 @@ import { buildReminders } from '../utils/reminders';
 import { useIsAppActive } from './useIsAppActive';
 import { useLiveData } from './useLiveData';
 import { useNow } from './useNow';
-import { usePushSettings } from './usePushSettings';
+import { HAS_REQUESTED_KEY, usePushSettings } from './usePushSettings';
 import { useStableValue } from './useStableValue';
 
 const MAX_NOTIFICATION_AGE_MS = 24 * 60 * 60 * 1000;
@@ -34,11 +34,14 @@ function usePermissionSync({
     const isPermissionGranted = permissionStatus === 'granted';
     if (settings.isPermissionGranted !== isPermissionGranted) saveSettings({ isPermissionGranted });
     if (!isPermissionGranted) return;
+    // After a new sign-in, the choice is known only from the server.
+    localStore.write(HAS_REQUESTED_KEY, true);
 
     // Local notifications work without a token, so a failed registration is not an error.
     const token = await pushGateway.registerDevice().catch(() => null);
-    if (!token || settings.deviceTokens.includes(token)) return;
+    if (!token) return;
     localStore.write(DEVICE_TOKEN_KEY, token);
+    if (settings.deviceTokens.includes(token)) return;
     saveSettings({
       isPermissionGranted,
       deviceTokens: addDeviceToken(settings.deviceTokens, token),

@@ -8,42 +8,42 @@ import { getRefusalReason } from '../utils/errorText';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRunForm } from './useRunForm';
 
-const DRAFT_KEY = 'runDraft';
+const getDraftKey = (templateRunId) => (templateRunId ? `runDrafts/${templateRunId}` : 'runDraft');
 
-/** The stored `{ runId, values, hasUnconfirmedPost }`, or undefined. */
-export function useStoredRunDraft() {
-  const { localStore } = useSession();
-  return useState(() => localStore.read(DRAFT_KEY))[0];
-}
-
-/** The form of a new run. It opens on `draft` if given, and stores each change as the draft. */
-export function usePostRun({ defaultValues, draft }) {
+/**
+ * The form of a new run. Each change is stored as a draft, `{ runId, values, hasUnconfirmedPost }`,
+ * which the form opens on next time. A copy of `templateRunId` has a draft of its own. `presetValues`
+ * also apply to a restored draft.
+ */
+export function usePostRun({ defaultValues, presetValues, templateRunId }) {
   const navigation = useNavigation();
   const { system } = useAdapters();
   const { localStore, callFunction } = useSession();
+  const draftKey = getDraftKey(templateRunId);
+  const [draft] = useState(() => localStore.read(draftKey));
   // The id stays the same across retries and restarts, so that the server creates one run.
   const [attempt, setAttempt] = useState(() => ({
     runId: draft?.runId ?? system.createId(),
     hasUnconfirmedPost: draft?.hasUnconfirmedPost ?? false,
   }));
-  const runForm = useRunForm(draft?.values ?? defaultValues);
+  const runForm = useRunForm({ ...(draft?.values ?? defaultValues), ...presetValues });
   const { control, getValues, reset, submit, formState } = runForm.form;
   const isRestored = attempt.runId === draft?.runId;
 
-  const removeDraft = () => localStore.remove(DRAFT_KEY);
+  const removeDraft = () => localStore.remove(draftKey);
   const liftGuard = useDiscardGuard(formState.isDirty, removeDraft);
 
   // Compared and copied as JSON, because the form library mutates its values in place.
   const valuesJson = JSON.stringify(useWatch({ control }));
   const hasChanges = formState.isDirty || isRestored;
   useEffect(() => {
-    if (hasChanges) localStore.write(DRAFT_KEY, { ...attempt, values: JSON.parse(valuesJson) });
-  }, [hasChanges, localStore, attempt, valuesJson]);
+    if (hasChanges) localStore.write(draftKey, { ...attempt, values: JSON.parse(valuesJson) });
+  }, [hasChanges, localStore, draftKey, attempt, valuesJson]);
 
   async function postRun(fields) {
     const { runId, hasUnconfirmedPost } = attempt;
     const unconfirmedAttempt = { runId, hasUnconfirmedPost: true };
-    await localStore.write(DRAFT_KEY, { ...unconfirmedAttempt, values: getValues() });
+    await localStore.write(draftKey, { ...unconfirmedAttempt, values: getValues() });
     try {
       await callFunction('createRun', { runId, ...fields });
     } catch (error) {
@@ -60,7 +60,7 @@ export function usePostRun({ defaultValues, draft }) {
   }
 
   function startOver() {
-    reset(defaultValues);
+    reset({ ...defaultValues, ...presetValues });
     setAttempt({ runId: system.createId(), hasUnconfirmedPost: false });
     removeDraft();
   }

@@ -9,7 +9,7 @@ import {
 } from '../services/notifications';
 import { useLiveData } from './useLiveData';
 
-const HAS_REQUESTED_KEY = 'hasRequestedPermission';
+export const HAS_REQUESTED_KEY = 'hasRequestedPermission';
 
 function getPermissionStatus(permission, settings) {
   if (!permission) return 'unknown';

@@ -11,7 +11,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveData } from '../hooks/useLiveData';
 import { useRun } from '../hooks/useRun';
 import { useRunForm } from '../hooks/useRunForm';
-import { getMeetingPointSource, getSeriesSource } from '../services/runs';
+import { getSeriesSource } from '../services/runs';
 import { getChangedFields, getRunValues, validateRunValues } from '../utils/runForm';
 import { SERIES_SCOPE_LABELS, UNAVAILABLE_RUN } from '../utils/runText';
 
@@ -73,15 +73,14 @@ function EditRunForm({ run, storedValues }) {
 
 export function EditRunScreen({ route }) {
   const runView = useRun(route.params.runId);
-  const { run, isHost } = runView;
-  const meetingPoint = useLiveData(isHost && getMeetingPointSource(route.params.runId));
+  const { run, meetingPoint, isHost } = runView;
   const series = useLiveData(isHost && run?.seriesId && getSeriesSource(run.seriesId));
-  const isLoading = runView.isLoading || meetingPoint.isLoading || series.isLoading;
+  const isLoading = runView.isLoading || runView.isMeetingPointLoading || series.isLoading;
 
-  if (!run || !meetingPoint.data || isLoading) {
+  if (!isHost || !meetingPoint || isLoading) {
     return <PlaceholderScreen state={{ ...runView, isLoading }} unavailable={UNAVAILABLE_RUN} />;
   }
   const repeatUntilDate = series.data?.untilDate;
-  const storedValues = getRunValues({ run, meetingPoint: meetingPoint.data, repeatUntilDate });
+  const storedValues = getRunValues({ run, meetingPoint, repeatUntilDate });
   return <EditRunForm run={run} storedValues={storedValues} />;
 }

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { LIMITS } from 'kiezrun-functions/domain/limits';
 
-import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { FriendPicker } from '../components/profile/FriendPicker';
 import { PersonRow } from '../components/profile/PersonRow';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
+import { StickyBottomBar } from '../components/StickyBottomBar';
 import { Text } from '../components/Text';
 import { useSession } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
@@ -81,14 +81,14 @@ export function InviteFriendsScreen({ navigation, route }) {
   return (
     <Screen header={<StackHeader title="Invite friends" subtitle={run?.title} />}>
       <FriendPicker renderFriend={renderFriend} />
-      <BottomBar>
+      <StickyBottomBar>
         <Button
           needsConnection
           label={getSubmitLabel()}
           isDisabled={selectedIds.length === 0 || isOverLimit}
           onPress={sendInvitations}
         />
-      </BottomBar>
+      </StickyBottomBar>
     </Screen>
   );
 }

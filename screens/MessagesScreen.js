@@ -5,7 +5,6 @@ import { DAY_MS, DAYS_PER_WEEK } from 'kiezrun-functions/domain/recurrence';
 
 import { ConversationRow } from '../components/chat/ConversationRow';
 import { DrawerHeader } from '../components/DrawerHeader';
-import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
@@ -54,13 +53,11 @@ export function MessagesScreen({ navigation }) {
     title: 'No messages with friends yet',
     action: { label: 'Message a friend', onPress: startMessage },
   };
-  const newMessageButton = (
-    <IconButton icon="create-outline" label="New message" onPress={startMessage} />
-  );
+  const newMessageButton = { icon: 'create-outline', label: 'New message', onPress: startMessage };
 
   return (
     <Screen
-      header={<DrawerHeader title="Messages" trailing={newMessageButton} />}
+      header={<DrawerHeader title="Messages" iconButton={newMessageButton} />}
       isAwaitingServer={!conversations.isLive}
       offlineText="You’re offline. Messages send when you’re back."
     >

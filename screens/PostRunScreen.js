@@ -4,14 +4,14 @@ import { RunForm } from '../components/runForm/RunForm';
 import { useViewer } from '../contexts/ViewerContext';
 import { useAdministeredClubs } from '../hooks/useClubs';
 import { useNow } from '../hooks/useNow';
-import { usePostRun, useStoredRunDraft } from '../hooks/usePostRun';
+import { usePostRun } from '../hooks/usePostRun';
 import { useRun } from '../hooks/useRun';
 import { getPhoneDate } from '../utils/dates';
 import { getDefaultRunValues, getNextWeekdayDate, getRunValues } from '../utils/runForm';
 import { UNAVAILABLE_RUN } from '../utils/runText';
 
-function NewRunForm({ defaultValues, draft }) {
-  const { runForm, isRestored, startOver, submitRun } = usePostRun({ defaultValues, draft });
+function NewRunForm(formOptions) {
+  const { runForm, isRestored, startOver, submitRun } = usePostRun(formOptions);
   return (
     <RunForm
       runForm={runForm}
@@ -39,7 +39,7 @@ function RunCopyForm({ templateRunId, todayDate }) {
     localDate: getNextWeekdayDate(run.localDate, todayDate),
     clubId: clubs.some(({ id }) => id === run.clubId) ? run.clubId : null,
   };
-  return <NewRunForm defaultValues={defaultValues} />;
+  return <NewRunForm defaultValues={defaultValues} templateRunId={templateRunId} />;
 }
 
 /** `templateRunId` fills the form from an earlier run; `clubId` preselects a club. */
@@ -47,13 +47,12 @@ export function PostRunScreen({ route }) {
   const { templateRunId, clubId } = route.params ?? {};
   const typicalPaceSec = useViewer().profile.paceMinSecPerKm;
   const todayDate = getPhoneDate(useNow());
-  const draft = useStoredRunDraft();
 
   if (templateRunId) return <RunCopyForm templateRunId={templateRunId} todayDate={todayDate} />;
   return (
     <NewRunForm
-      defaultValues={getDefaultRunValues({ typicalPaceSec, todayDate, clubId })}
-      draft={draft && clubId ? { ...draft, values: { ...draft.values, clubId } } : draft}
+      defaultValues={getDefaultRunValues({ typicalPaceSec, todayDate })}
+      presetValues={clubId && { clubId }}
     />
   );
 }

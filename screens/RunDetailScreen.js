@@ -10,6 +10,7 @@ import { RunStats } from '../components/run/RunStats';
 import { EndedRun } from '../components/runDetail/EndedRun';
 import { JoinRequestsCard } from '../components/runDetail/JoinRequestsCard';
 import { PaceGroups } from '../components/runDetail/PaceGroups';
+import { ReminderPrompt } from '../components/runDetail/ReminderPrompt';
 import { RunActionBar } from '../components/runDetail/RunActionBar';
 import { RunPeople } from '../components/runDetail/RunPeople';
 import { RunStatusLine } from '../components/runDetail/RunStatusLine';
@@ -58,11 +59,13 @@ function UpcomingRun({ runView, now }) {
       {participation?.requestCount > 0 && !hasStarted && (
         <JoinRequestsCard run={run} requestCount={participation.requestCount} />
       )}
-      <WhenAndWhere runView={runView} now={now} />
-      {run.paceGroups && (
-        <PaceGroups runView={runView} chosenPaceSec={chosenPaceSec} onChoose={setChosenPaceSec} />
-      )}
+      <WhenAndWhere runView={runView} now={now}>
+        {run.paceGroups && (
+          <PaceGroups runView={runView} chosenPaceSec={chosenPaceSec} onChoose={setChosenPaceSec} />
+        )}
+      </WhenAndWhere>
       <RunPeople runView={runView} />
+      {isGoing && !hasStarted && <ReminderPrompt />}
     </CoverLayout>
   );
 }

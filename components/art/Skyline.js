@@ -1,14 +1,11 @@
 import { memo, useId } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { DEFAULT_CITY_ID } from 'kiezrun-functions/domain/cities';
 
 import { SKIES, SKYLINE_VARIANTS } from '../../constants/skylines';
 import { selectByHash } from '../../utils/text';
-
-const SILHOUETTE_COLOR = '#0B0D14';
-const BANNER_CANVAS_WIDTH = 390;
 
 /** `roofs` are `[width, height]` pairs in percent of the canvas width and of `maxHeight`. */
 function buildRoofPath(roofs, { width, height }, maxHeight) {
@@ -41,11 +38,17 @@ export const Skyline = memo(function Skyline({
   style,
 }) {
   const gradientId = useId();
+  const windowWidth = useWindowDimensions().width;
   const sky = SKIES[skyName];
   const variant = selectByHash(SKYLINE_VARIANTS, seed);
-  const canvas = { width: isSquare ? height : BANNER_CANVAS_WIDTH, height };
+  const canvas = { width: isSquare ? height : windowWidth, height };
   const sceneHeight = Math.min(height * 0.94, 140);
   const roofHeight = Math.min(height * 0.36, 46);
+  const farPath = buildRoofPath(variant.farRoofs, canvas, roofHeight);
+  const hasTower = cityId === DEFAULT_CITY_ID;
+  const nearPath =
+    buildRoofPath(variant.nearRoofs, canvas, roofHeight * 0.55) +
+    (hasTower ? buildTowerPath(canvas.width * variant.towerX, height, sceneHeight) : '');
 
   return (
     <View
@@ -71,21 +74,8 @@ export const Skyline = memo(function Skyline({
           r={sceneHeight * sky.sunRadius}
           fill={sky.sunColor}
         />
-        <Path
-          d={buildRoofPath(variant.farRoofs, canvas, roofHeight)}
-          fill={SILHOUETTE_COLOR}
-          opacity={0.3}
-        />
-        <Path
-          d={
-            buildRoofPath(variant.nearRoofs, canvas, roofHeight * 0.55) +
-            (cityId === DEFAULT_CITY_ID
-              ? buildTowerPath(canvas.width * variant.towerX, height, sceneHeight)
-              : '')
-          }
-          fill={groundColor ?? SILHOUETTE_COLOR}
-          opacity={groundColor ? 1 : 0.78}
-        />
+        <Path d={farPath} fill={sky.farColor} />
+        <Path d={nearPath} fill={groundColor ?? sky.nearColor} />
       </Svg>
     </View>
   );

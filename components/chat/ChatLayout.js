@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModal } from '../../contexts/ModalContext';
 import { joinDetails } from '../../utils/text';
 import { BottomBar } from '../BottomBar';
-import { IconButton } from '../IconButton';
 import { MenuSheet } from '../MenuSheet';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
@@ -47,7 +46,7 @@ export function ChatLayout({
     <StackHeader
       title={title}
       subtitle={joinDetails(subtitle, chat.isMuted && 'Muted')}
-      trailing={<IconButton icon="ellipsis-horizontal" label="Chat menu" onPress={openMenu} />}
+      iconButton={{ icon: 'ellipsis-horizontal', label: 'Chat menu', onPress: openMenu }}
     />
   );
 

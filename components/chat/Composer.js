@@ -45,6 +45,7 @@ export function Composer({ conversationId, onSend }) {
           value={text}
           onChangeText={changeText}
           multiline
+          numberOfLines={text ? undefined : 1}
           isInvalid={isTooLong}
           style={styles.box}
           inputStyle={styles.input}

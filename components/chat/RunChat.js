@@ -5,7 +5,7 @@ import { RADII } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useChat } from '../../hooks/useChat';
 import { useRun } from '../../hooks/useRun';
-import { formatAddress, formatDistance, formatRunStart } from '../../utils/runText';
+import { formatAddress, formatDistance, formatRunStart, hasRunEnded } from '../../utils/runText';
 import { joinDetails } from '../../utils/text';
 import { PlaceholderScreen } from '../PlaceholderScreen';
 import { Announcement } from '../run/Announcement';
@@ -20,7 +20,7 @@ export function RunChat({ runId, now }) {
   const runView = useRun(runId);
   const { run, meetingPoint, isGoing, isHost, isLoading } = runView;
   // Offline, a past run's participation is unknown. Its messages are cached only if it was `going`.
-  const hasAccess = isGoing || isLoading;
+  const hasAccess = isGoing || (isLoading && (!run || hasRunEnded(run, now)));
   const chat = useChat({ conversationId: runId, hasAccess, now });
   const announcement = useAnnouncement(isGoing && runId);
 

@@ -1,13 +1,12 @@
 import { useModal } from '../../contexts/ModalContext';
 import { useSession } from '../../contexts/SessionContext';
 import { PersonRow } from '../profile/PersonRow';
-import { ProfileSheet } from '../profile/ProfileSheet';
 import { RequestRow } from '../profile/RequestRow';
 
 /** With `canManage`, the member's profile sheet also offers the admin's actions. */
 export function ClubMemberRow({ member: { clubId, userId, role, state }, canManage }) {
   const { callFunction, userId: viewerId } = useSession();
-  const { showModal, showDialog } = useModal();
+  const { showDialog } = useModal();
   const isAdmin = role === 'admin';
 
   if (state === 'requested') {
@@ -49,7 +48,7 @@ export function ClubMemberRow({ member: { clubId, userId, role, state }, canMana
     <PersonRow
       userId={userId}
       note={isAdmin && 'Admin'}
-      onPress={() => showModal(ProfileSheet, { userId, extraItems: canManage ? adminItems : [] })}
+      profileItems={canManage ? adminItems : []}
     />
   );
 }

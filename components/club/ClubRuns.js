@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useRunList } from '../../hooks/useRunList';
@@ -19,7 +19,12 @@ export function ClubRuns({ clubId, isAdmin }) {
 
   return (
     <View>
-      <SectionTitle>Upcoming runs</SectionTitle>
+      <View style={styles.header}>
+        <SectionTitle>Upcoming runs</SectionTitle>
+        {isAdmin && runList.data.length > 0 && (
+          <Button isCompact variant="link" icon="add" {...postAction} label="Post" />
+        )}
+      </View>
       {runList.data.map((run) => (
         <RunCard key={run.id} run={run} now={now} />
       ))}
@@ -42,3 +47,12 @@ export function ClubRuns({ clubId, isAdmin }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+});

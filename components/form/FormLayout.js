@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../constants/layout';
-import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { StickyBottomBar } from '../StickyBottomBar';
 
 /** Scrolling fields above a submit bar that follows the keyboard. `form` comes from `useAppForm`. */
 export function FormLayout({ form, submitLabel, onSubmit, scrollRef, children }) {
@@ -25,16 +25,14 @@ export function FormLayout({ form, submitLabel, onSubmit, scrollRef, children })
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <BottomBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
-          <Notice tone="error" text={submitErrorText} />
-          <Button
-            label={submitErrorText ? 'Retry' : submitLabel}
-            needsConnection
-            onPress={onSubmit}
-          />
-        </BottomBar>
-      </KeyboardStickyView>
+      <StickyBottomBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
+        <Notice tone="error" text={submitErrorText} />
+        <Button
+          label={submitErrorText ? 'Retry' : submitLabel}
+          needsConnection
+          onPress={onSubmit}
+        />
+      </StickyBottomBar>
     </FormProvider>
   );
 }

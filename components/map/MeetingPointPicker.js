@@ -81,7 +81,7 @@ function PickerContent({ initialPoint, initialSpan, onConfirm }) {
     <>
       <SearchInput label="Search a place" value={searchQuery} onChangeText={setSearchQuery} />
       <View style={styles.body}>
-        <View aria-hidden={isSearching} style={styles.body}>
+        <View collapsable={false} aria-hidden={isSearching} style={styles.body}>
           <View style={styles.map}>
             <MapView
               ref={mapRef}

@@ -1,14 +1,11 @@
-import { useModal } from '../../contexts/ModalContext';
 import { useFriendActions, useRelation } from '../../hooks/useFriendship';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
 import { PersonRow } from './PersonRow';
-import { ProfileSheet } from './ProfileSheet';
 import { RequestRow } from './RequestRow';
 
 /** A person with the action that fits their relation to the viewer. */
 export function FriendRow({ userId, knownProfile }) {
-  const { showModal } = useModal();
   const relation = useRelation(userId);
   const { sendRequest, respondToRequest, removeFriend, openChat } = useFriendActions(userId);
   const personProps = { userId, knownProfile };
@@ -18,15 +15,8 @@ export function FriendRow({ userId, knownProfile }) {
   }
 
   if (relation === 'friend') {
-    const renderProfileButton = (name) => (
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Profile of ${name}`}
-        color="textMuted"
-        onPress={() => showModal(ProfileSheet, { userId })}
-      />
-    );
-    return <PersonRow {...personProps} onPress={openChat} renderActions={renderProfileButton} />;
+    const chatIcon = <Icon name="chatbubble-outline" color="accentText" />;
+    return <PersonRow {...personProps} accessory={chatIcon} onPress={openChat} />;
   }
 
   const buttonProps =

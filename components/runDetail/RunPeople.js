@@ -80,6 +80,6 @@ export function RunPeople({ runView: { run, isHost } }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  stack: { flexDirection: 'row', paddingLeft: 7 },
-  avatar: { marginLeft: -7, borderWidth: 2, borderColor: colors.background },
+  stack: { flexDirection: 'row', paddingLeft: 6 },
+  avatar: { marginLeft: -6, borderWidth: 2, borderColor: colors.background },
 }));

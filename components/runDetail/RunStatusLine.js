@@ -5,7 +5,7 @@ import { Text } from '../Text';
 
 const VISIBILITY_TEXTS = {
   open: 'Open to everyone',
-  request: 'The host approves requests',
+  request: 'Join by request',
   friends: 'Friends only',
   private: 'Private, by invitation',
 };

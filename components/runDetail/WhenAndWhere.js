@@ -24,7 +24,8 @@ function getHiddenPointHint(state) {
   return 'Exact spot shown once the host says yes';
 }
 
-export function WhenAndWhere({ runView: { run, meetingPoint, state }, now }) {
+/** `children` go between the rows and the map. */
+export function WhenAndWhere({ runView: { run, meetingPoint, state }, now, children }) {
   const { calendar, links, system } = useAdapters();
   const { showModal } = useModal();
   const { lat, lng, isExact } = getRunPin(run, meetingPoint);
@@ -65,6 +66,7 @@ export function WhenAndWhere({ runView: { run, meetingPoint, state }, now }) {
           onPress={isExact ? openDirections : undefined}
         />
       </View>
+      {children}
       <Card>
         <MapPreview center={{ lat, lng }} marker={isExact ? 'pin' : 'area'} />
       </Card>
