@@ -3,6 +3,12 @@
 
 const ACTIVE_PARTICIPATION_STATES = ['going', 'requested', 'invited', 'waitlisted'];
 
+// Firestore filters by range only on the fields that a query is ordered by. `compareRuns` matches it.
+const RUN_ORDER = ['startsAt', 'distanceKm', 'paceFromSec', 'paceToSec'].map((field) => [
+  field,
+  'asc',
+]);
+
 /** `scope.field` is `cityId`, `clubId` or `seriesId`. `endDate` is exclusive and optional. */
 function getRunFilters({ scope, startDate, endDate }) {
   return [
@@ -13,14 +19,24 @@ function getRunFilters({ scope, startDate, endDate }) {
   ];
 }
 
+/** `distance` and `pace` are optional, inclusive `{ from, to }`. A run's pace must overlap `pace`. */
+function getRunRangeFilters({ distance, pace }) {
+  const filters = [];
+  if (distance)
+    filters.push(['distanceKm', '>=', distance.from], ['distanceKm', '<=', distance.to]);
+  if (pace) filters.push(['paceFromSec', '<=', pace.to], ['paceToSec', '>=', pace.from]);
+  return filters;
+}
+
 export const queryShapes = {
-  publicRuns: ({ scope, startDate, endDate, limit }) => ({
+  publicRuns: ({ scope, startDate, endDate, distance, pace, limit }) => ({
     path: 'runs',
     filters: [
       ['visibility', 'in', ['open', 'request']],
       ...getRunFilters({ scope, startDate, endDate }),
+      ...getRunRangeFilters({ distance, pace }),
     ],
-    orderBy: [['startsAt', 'asc']],
+    orderBy: RUN_ORDER,
     limit,
   }),
 
@@ -31,7 +47,7 @@ export const queryShapes = {
       ['hostId', 'in', hostIds],
       ...getRunFilters({ scope, startDate, endDate }),
     ],
-    orderBy: [['startsAt', 'asc']],
+    orderBy: RUN_ORDER,
     limit,
   }),
 

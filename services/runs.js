@@ -1,5 +1,6 @@
 import { RUN_FINISH_DELAY_MS } from 'kiezrun-functions/domain/limits';
 
+import { compareRuns } from '../utils/mergeRuns';
 import { cacheKeys } from './cacheKeys';
 import { queryShapes } from './queryShapes';
 import { createDocumentSource, createQuerySource } from './sources';
@@ -18,6 +19,19 @@ export const getMeetingPointSource = (runId) =>
 export const getSeriesSource = (seriesId) => createDocumentSource(`runSeries/${seriesId}`);
 
 /**
+ * Removes the cached `previousRuns` that have left a list, because they may have become private. The
+ * viewer's own runs stay, and so do the runs beyond the list's last loaded page.
+ */
+function removeUnlistedRuns(localStore, previousRuns, { data, hasMore }) {
+  const participations = localStore.read('upcomingParticipations')?.data ?? [];
+  const keptRunIds = [...data.map(({ id }) => id), ...participations.map(({ runId }) => runId)];
+  previousRuns
+    .filter((run) => !keptRunIds.includes(run.id))
+    .filter((run) => !hasMore || compareRuns(run, data.at(-1)) < 0)
+    .forEach((run) => localStore.remove(cacheKeys.run(run.id)));
+}
+
+/**
  * Stores a list as run ids, so that each run is cached once: a meeting point that becomes hidden is
  * then overwritten everywhere. A read-only list opens from the stored ids but never replaces them.
  */
@@ -33,13 +47,7 @@ function createRunListCache(key, isReadOnly) {
     runs.forEach((run) => localStore.write(cacheKeys.run(run.id), { data: run }));
     if (isReadOnly) return;
 
-    // A run that left the list may have become private.
-    const listedRunIds = new Set(data.map((run) => run.id));
-    (localStore.read(key)?.runIds ?? [])
-      .filter((runId) => !listedRunIds.has(runId))
-      .filter((runId) => !localStore.read(cacheKeys.meetingPoint(runId)))
-      .forEach((runId) => localStore.remove(cacheKeys.run(runId)));
-
+    removeUnlistedRuns(localStore, read(localStore)?.data ?? [], { data, hasMore });
     const runIds = runs.map((run) => run.id);
     localStore.write(key, { runIds, hasMore: hasMore || runs.length < data.length });
   }
@@ -56,12 +64,16 @@ function splitIntoChunks(items, chunkSize) {
 /**
  * Returns the queries of a run list: open and request runs, then the friends-only runs of
  * `friendIds`. `scope` is `{ field, value }`. `openedAt` and `endsAt` are epoch milliseconds.
+ * `distance` and `pace` narrow only the first query, the one that grows with the city. The others
+ * have no room for them within Firestore's limit of 100 filters, counted per host.
  */
 export function getRunListSources({
   scope,
   friendIds,
   openedAt,
   endsAt,
+  distance,
+  pace,
   pageSize = LIST_RUN_PAGE_SIZE,
 }) {
   const range = {
@@ -70,12 +82,12 @@ export function getRunListSources({
     endDate: endsAt && new Date(endsAt),
   };
   const shapes = [
-    queryShapes.publicRuns({ ...range, limit: pageSize }),
+    queryShapes.publicRuns({ ...range, distance, pace, limit: pageSize }),
     ...splitIntoChunks(friendIds, HOSTS_PER_QUERY).map((hostIds) =>
       queryShapes.friendRuns({ ...range, hostIds, limit: Math.ceil(pageSize / 3) }),
     ),
   ];
-  const isReadOnly = Boolean(endsAt) || pageSize !== LIST_RUN_PAGE_SIZE;
+  const isReadOnly = Boolean(endsAt || distance || pace) || pageSize !== LIST_RUN_PAGE_SIZE;
 
   return shapes.map((shape, shapeIndex) => ({
     ...createQuerySource(shape),

@@ -9,11 +9,17 @@ const RUN_RANGES = ['cityId', 'clubId', 'seriesId'].flatMap((field) => [
   { scope: { field, value: 'scope' }, startDate, endDate },
 ]);
 
+const distance = { from: 8, to: 12 };
+const pace = { from: 330, to: 360 };
+const RUN_FILTERS = [{}, { distance }, { pace }, { distance, pace }];
+
 /** One full chunk of the friends query. */
 export const FRIEND_IDS = Array.from({ length: 10 }, (_, index) => `friend${index}`);
 
 export const PARAMETERS_BY_SHAPE_NAME = {
-  publicRuns: RUN_RANGES,
+  publicRuns: RUN_RANGES.flatMap((range) =>
+    RUN_FILTERS.map((filters) => ({ ...range, ...filters })),
+  ),
   friendRuns: RUN_RANGES.map((range) => ({ ...range, hostIds: FRIEND_IDS })),
   upcomingParticipations: [{ userId: 'anna', startDate }],
   pastParticipations: [{ userId: 'anna', endDate }],
