@@ -1,10 +1,13 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { createReader } from '../core/documents.js';
-import { forEachPage, PAGE_SIZE } from '../core/paging.js';
+import { forEachPage } from '../core/paging.js';
 import { paths } from '../core/paths.js';
 import { MEETING_FIELD_NAMES, pickFields } from '../runs/runFields.js';
 import { accountQueryShapes } from './queryShapes.js';
+
+// The export holds every document in memory, so a small page would only add round trips.
+const EXPORT_PAGE_SIZE = 2000;
 
 // Another user appears in the export only as an id, in a friendship, a block or the id of a direct
 // conversation. These lists omit the fields that hold their names or text.
@@ -34,7 +37,7 @@ async function readSignInData(auth, userId) {
 
 async function readHostedRuns(db, userId) {
   const hostedRuns = [];
-  const shape = accountQueryShapes.hostedRuns({ userId, limit: PAGE_SIZE });
+  const shape = accountQueryShapes.hostedRuns({ userId, limit: EXPORT_PAGE_SIZE });
   await forEachPage(db, shape, async (runs) => {
     const meetings = await createReader(db).getAll(runs.map(({ id }) => paths.meeting(id)));
     runs.forEach((run, index) => {
@@ -51,7 +54,7 @@ export async function exportAccountData({ db, auth, clock }, userId) {
 
   async function readAll(getShape, fieldNames) {
     const documents = [];
-    await forEachPage(db, getShape({ userId, limit: PAGE_SIZE }), (page) => {
+    await forEachPage(db, getShape({ userId, limit: EXPORT_PAGE_SIZE }), (page) => {
       documents.push(...page);
     });
     return fieldNames ? documents.map((document) => pickFields(document, fieldNames)) : documents;
