@@ -1,14 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { useOwnRuns } from '../contexts/OwnRunsContext';
 import { useSession } from '../contexts/SessionContext';
 import { getRefusalReason } from '../utils/errorText';
+import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRunForm } from './useRunForm';
 
 const getDraftKey = (templateRunId) => (templateRunId ? `runDrafts/${templateRunId}` : 'runDraft');
+
+/** Skips a draft whose unconfirmed post succeeded, because submitting it would overwrite that run. */
+function useInitialDraft(draftKey) {
+  const { localStore } = useSession();
+  const { participationsByRunId } = useOwnRuns();
+  const [draft] = useState(() => {
+    const storedDraft = localStore.read(draftKey);
+    return participationsByRunId.has(storedDraft?.runId) ? undefined : storedDraft;
+  });
+  return draft;
+}
 
 /**
  * The form of a new run. Each change is stored as a draft, `{ runId, values, hasUnconfirmedPost }`,
@@ -16,11 +28,11 @@ const getDraftKey = (templateRunId) => (templateRunId ? `runDrafts/${templateRun
  * also apply to a restored draft.
  */
 export function usePostRun({ defaultValues, presetValues, templateRunId }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { system } = useAdapters();
   const { localStore, callFunction } = useSession();
   const draftKey = getDraftKey(templateRunId);
-  const [draft] = useState(() => localStore.read(draftKey));
+  const draft = useInitialDraft(draftKey);
   // The id stays the same across retries and restarts, so that the server creates one run.
   const [attempt, setAttempt] = useState(() => ({
     runId: draft?.runId ?? system.createId(),
@@ -35,9 +47,10 @@ export function usePostRun({ defaultValues, presetValues, templateRunId }) {
 
   // Compared and copied as JSON, because the form library mutates its values in place.
   const valuesJson = JSON.stringify(useWatch({ control }));
-  const hasChanges = formState.isDirty || isRestored;
+  const hasChanges = formState.isDirty || isRestored || attempt.hasUnconfirmedPost;
   useEffect(() => {
     if (hasChanges) localStore.write(draftKey, { ...attempt, values: JSON.parse(valuesJson) });
+    else localStore.remove(draftKey);
   }, [hasChanges, localStore, draftKey, attempt, valuesJson]);
 
   async function postRun(fields) {
@@ -55,14 +68,13 @@ export function usePostRun({ defaultValues, presetValues, templateRunId }) {
       await callFunction('updateRun', { runId, seriesScope: 'following', changedFields: fields });
     }
     liftGuard();
-    navigation.replace('RunDetail', { runId });
+    closeScreen({ name: 'RunDetail', params: { runId } });
     await removeDraft();
   }
 
   function startOver() {
     reset({ ...defaultValues, ...presetValues });
     setAttempt({ runId: system.createId(), hasUnconfirmedPost: false });
-    removeDraft();
   }
 
   return { runForm, isRestored, startOver, submitRun: () => submit(postRun) };

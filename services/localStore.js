@@ -7,7 +7,7 @@ const DEFAULT_GROUP_CAPACITY = 100;
 
 // The names and groups that the server cannot restore.
 const LOCAL_ONLY_KEY_PATTERN =
-  /:(outbox|runDraft|messageDrafts\/|deviceToken|hasRequestedPermission)/;
+  /:(outbox|runDraft|runDrafts\/|messageDrafts\/|deviceToken|hasRequestedPermission)/;
 
 const getGroupName = (key) => (key.includes('/') ? key.split('/')[0] : null);
 

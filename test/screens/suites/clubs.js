@@ -4,6 +4,7 @@ import { addClub, addRuns, CLUB_ID, setClubMember } from '../../fakes/documents'
 import { createRefusal } from '../../fakes/firebase/errors';
 import { app } from '../support/testApp';
 import {
+  flushUpdates,
   getButton,
   getHeading,
   getRunTitles,
@@ -25,6 +26,21 @@ describe('Clubs', () => {
     expect(app.functions.calls).toMatchObject([
       { name: 'createClub', input: { name: 'Canal Crew', cityId: 'berlin' } },
     ]);
+  });
+
+  test('a club that is saved after its form was closed leaves the Feed in place', async () => {
+    let resolveSave;
+    app.functions.handlers.createClub = () => new Promise((resolve) => (resolveSave = resolve));
+    await app.launch();
+    await openDrawerItem('Start a club');
+    await typeText('Club name', 'Canal Crew');
+    await press('Start club');
+    await press('Close');
+    await press('Discard');
+    resolveSave();
+    await flushUpdates();
+
+    expect(getHeading('Berlin')).toBeOnTheScreen();
   });
 
   test('a link to a deleted club is unavailable', async () => {

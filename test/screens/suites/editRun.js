@@ -55,6 +55,20 @@ describe('Edit a run', () => {
     expect(screen.getByLabelText('Capacity (optional)')).toHaveDisplayValue('3');
   });
 
+  test('closes no other screen when it is saved after the form was closed', async () => {
+    let resolveSave;
+    app.functions.handlers.updateRun = () => new Promise((resolve) => (resolveSave = resolve));
+    await openEditForm();
+    await typeText('Distance', '12');
+    await press('Save changes');
+    await press('Close');
+    await press('Discard');
+    resolveSave();
+    await flushUpdates();
+
+    expect(getHeading(RUN_TITLE)).toBeOnTheScreen();
+  });
+
   test('opens with the current address after it changed elsewhere', async () => {
     await openEditForm();
     await press('Close');

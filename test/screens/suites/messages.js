@@ -64,7 +64,7 @@ describe('Messages', () => {
     addFriend(app.db, 'tom');
     await openMessages();
     await press('New message');
-    await press(/Tom Berg/);
+    await press(/^Tom Berg/);
     await sendMessage('Sunday?');
 
     expect(app.db.list('conversations/lena_tom/messages')).toMatchObject([{ body: 'Sunday?' }]);

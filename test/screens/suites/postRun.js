@@ -110,6 +110,28 @@ describe('Post a run', () => {
     expect(secondInput).toEqual(firstInput);
   });
 
+  test('leaves the Feed in place when it succeeds after the form was closed', async () => {
+    let resolvePost;
+    app.functions.handlers.createRun = () => new Promise((resolve) => (resolvePost = resolve));
+    await openFilledForm();
+    await press('Post run');
+    await press('Close');
+    await press('Save draft');
+    resolvePost();
+    await flushUpdates();
+
+    expect(getHeading('Berlin')).toBeOnTheScreen();
+  });
+
+  test('shows that pace groups overlap', async () => {
+    await openFilledForm();
+    await press('Add a pace group');
+    await typeText('Group 2 from', '5:45');
+    await press('Post run');
+
+    expect(screen.getByRole('alert', { name: /can’t overlap/ })).toBeOnTheScreen();
+  });
+
   test('shows a refusal at its field', async () => {
     app.functions.handlers.createRun = () => Promise.reject(createRefusal('start_in_past'));
     await openFilledForm();
@@ -143,6 +165,37 @@ describe('The run draft', () => {
     expect(app.functions.getInputs('updateRun')).toMatchObject([
       { runId, changedFields: { distanceKm: 12 } },
     ]);
+  });
+
+  test('is dropped once the run of its unconfirmed post has appeared', async () => {
+    app.functions.handlers.createRun = ({ runId }) => {
+      addRun(app.db, { id: runId, hostId: 'lena' });
+      return new Promise(() => {});
+    };
+    await openFilledForm();
+    await press('Post run');
+    await app.restart();
+    await press('Post');
+
+    expect(getField('Title')).toHaveDisplayValue('');
+  });
+
+  test('is erased when its only change is undone', async () => {
+    await openForm();
+    await typeText('Title', TITLE);
+    await typeText('Title', '');
+    expect(app.adapters.storage.getContents()).not.toContain(TITLE);
+  });
+
+  test('is erased by "Clear draft"', async () => {
+    await openForm();
+    await typeText('Title', TITLE);
+    await app.restart();
+    await press('Post');
+    await press('Clear draft');
+
+    expect(getField('Title')).toHaveDisplayValue('');
+    expect(app.adapters.storage.getContents()).not.toContain(TITLE);
   });
 
   test('is erased by a successful post', async () => {

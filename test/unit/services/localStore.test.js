@@ -61,7 +61,7 @@ test.each(['{"savedAt":1,"val', '', 'null', '42', '{"value":1}'])(
 );
 
 test('removeCachedData keeps only what the server cannot restore', async () => {
-  const keptKeys = ['outbox', 'runDraft', 'messageDrafts/1', 'deviceToken'];
+  const keptKeys = ['outbox', 'runDraft', 'runDrafts/1', 'messageDrafts/1', 'deviceToken'];
   const keys = [...keptKeys, 'runs/1', 'messages/1', 'ownProfile'];
   for (const key of keys) await store.write(key, 'value');
   await removeCachedData(storage);
