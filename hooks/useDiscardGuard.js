@@ -2,14 +2,17 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useModal } from '../contexts/ModalContext';
+import { useCloseScreen } from './useCloseScreen';
 
 /**
  * Asks before the screen closes with unsaved changes. With `onDiscard`, the changes are a stored
- * draft, and the user may also leave and keep it. Returns a function that lifts the guard.
+ * draft, and the user may also leave and keep it. Returns `closeForm(nextRoute)`, which is
+ * `closeScreen` without the question.
  */
 export function useDiscardGuard(hasChanges, onDiscard) {
   const navigation = useNavigation();
   const { showDialog } = useModal();
+  const closeScreen = useCloseScreen();
   const isLiftedRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
@@ -33,7 +36,8 @@ export function useDiscardGuard(hasChanges, onDiscard) {
     });
   });
 
-  return () => {
+  return (nextRoute) => {
     isLiftedRef.current = true;
+    closeScreen(nextRoute);
   };
 }

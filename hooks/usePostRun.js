@@ -5,7 +5,6 @@ import { useAdapters } from '../contexts/AdaptersContext';
 import { useOwnRuns } from '../contexts/OwnRunsContext';
 import { useSession } from '../contexts/SessionContext';
 import { getRefusalReason } from '../utils/errorText';
-import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRunForm } from './useRunForm';
 
@@ -28,7 +27,6 @@ function useInitialDraft(draftKey) {
  * also apply to a restored draft.
  */
 export function usePostRun({ defaultValues, presetValues, templateRunId }) {
-  const closeScreen = useCloseScreen();
   const { system } = useAdapters();
   const { localStore, callFunction } = useSession();
   const draftKey = getDraftKey(templateRunId);
@@ -43,7 +41,7 @@ export function usePostRun({ defaultValues, presetValues, templateRunId }) {
   const isRestored = attempt.runId === draft?.runId;
 
   const removeDraft = () => localStore.remove(draftKey);
-  const liftGuard = useDiscardGuard(formState.isDirty, removeDraft);
+  const closeForm = useDiscardGuard(formState.isDirty, removeDraft);
 
   // Compared and copied as JSON, because the form library mutates its values in place.
   const valuesJson = JSON.stringify(useWatch({ control }));
@@ -67,8 +65,7 @@ export function usePostRun({ defaultValues, presetValues, templateRunId }) {
     if (hasUnconfirmedPost) {
       await callFunction('updateRun', { runId, seriesScope: 'following', changedFields: fields });
     }
-    liftGuard();
-    closeScreen({ name: 'RunDetail', params: { runId } });
+    closeForm({ name: 'RunDetail', params: { runId } });
     await removeDraft();
   }
 

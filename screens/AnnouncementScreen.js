@@ -16,7 +16,7 @@ import { validateFields } from '../utils/validateFields';
 
 const announcementSchema = v.object({ body: messageBodySchema });
 
-export function AnnouncementScreen({ navigation, route }) {
+export function AnnouncementScreen({ route }) {
   const { system } = useAdapters();
   const { callFunction } = useSession();
   // A retry of the same text reuses its id, so the server posts it once.
@@ -25,14 +25,13 @@ export function AnnouncementScreen({ navigation, route }) {
     defaultValues: { body: '' },
     validate: (values) => validateFields(announcementSchema, () => values),
   });
-  const liftGuard = useDiscardGuard(form.formState.isDirty);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
 
   async function postAnnouncement({ body }) {
     const messageId = messageIdsByBody.get(body) ?? system.createId();
     messageIdsByBody.set(body, messageId);
     await callFunction('postAnnouncement', { runId: route.params.runId, messageId, body });
-    liftGuard();
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -17,7 +17,7 @@ import { getClubSource } from '../services/clubs';
 import { getClubValues, validateClubValues } from '../utils/clubForm';
 
 /** Edits the club `clubId` from its page, or without one starts a club. */
-export function ClubFormScreen({ navigation, route }) {
+export function ClubFormScreen({ route }) {
   const editedClubId = route.params?.clubId;
   const { system } = useAdapters();
   const { callFunction } = useSession();
@@ -28,16 +28,14 @@ export function ClubFormScreen({ navigation, route }) {
     defaultValues: getClubValues(club ?? { cityId: homeCity.id }),
     validate: validateClubValues,
   });
-  const liftGuard = useDiscardGuard(form.formState.isDirty);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
   const isRetry = form.formState.submitCount > 0;
 
   async function saveClub(fields) {
     if (!editedClubId) await callFunction('createClub', { clubId, ...fields });
     // An earlier attempt may have created the club, with values that the user has changed since.
     if (editedClubId || isRetry) await callFunction('updateClub', { clubId, ...fields });
-    liftGuard();
-    if (editedClubId) navigation.goBack();
-    else navigation.replace('Club', { clubId });
+    closeForm(editedClubId ? null : { name: 'Club', params: { clubId } });
   }
 
   return (

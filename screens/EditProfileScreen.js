@@ -9,19 +9,18 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { saveProfile } from '../services/profiles';
 import { getProfileValues, validateProfileValues } from '../utils/profileForm';
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
   const { db, userId } = useSession();
   const { profile } = useViewer();
   const form = useAppForm({
     defaultValues: getProfileValues(profile),
     validate: validateProfileValues,
   });
-  const liftGuard = useDiscardGuard(form.formState.isDirty);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
 
   async function saveChanges(fields) {
     await saveProfile(db, userId, fields);
-    liftGuard();
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { isMeetingPointHidden } from 'kiezrun-functions/domain/participation';
@@ -21,18 +20,12 @@ const EXPOSURE_WARNINGS = {
 };
 
 function EditRunForm({ run, storedValues }) {
-  const navigation = useNavigation();
   const { callFunction } = useSession();
   const { showDialog } = useModal();
   const [initialValues] = useState(storedValues);
   const runForm = useRunForm(initialValues);
   const { form } = runForm;
-  const liftGuard = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm() {
-    liftGuard();
-    navigation.goBack();
-  }
+  const closeForm = useDiscardGuard(form.formState.isDirty);
 
   async function saveChanges(changedFields, seriesScope) {
     await callFunction('updateRun', { runId: run.id, seriesScope, changedFields });

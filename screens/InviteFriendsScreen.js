@@ -12,6 +12,7 @@ import { StickyBottomBar } from '../components/StickyBottomBar';
 import { Text } from '../components/Text';
 import { useSession } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useLiveDataList } from '../hooks/useLiveData';
 import { useRun } from '../hooks/useRun';
 import { getRunParticipationsSource } from '../services/participations';
@@ -24,9 +25,10 @@ const STATE_LABELS = {
   waitlisted: 'On the waitlist',
 };
 
-export function InviteFriendsScreen({ navigation, route }) {
+export function InviteFriendsScreen({ route }) {
   const { runId } = route.params;
   const { callFunction } = useSession();
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const { run } = useRun(runId);
   const [selectedIds, setSelectedIds] = useState([]);
@@ -38,7 +40,7 @@ export function InviteFriendsScreen({ navigation, route }) {
   async function sendInvitations() {
     await callFunction('inviteFriends', { runId, userIds: selectedIds });
     showToast({ text: `${formatCount(selectedIds.length, 'friend')} invited.` });
-    navigation.goBack();
+    closeScreen();
   }
 
   function renderFriend({ id }) {

@@ -63,7 +63,7 @@ function ReasonField() {
 }
 
 /** The route's params are `createReport`'s `targetType`, `targetId` and `conversationId`. */
-export function ReportScreen({ navigation, route }) {
+export function ReportScreen({ route }) {
   const { system } = useAdapters();
   const { callFunction } = useSession();
   const showToast = useShowToast();
@@ -72,13 +72,12 @@ export function ReportScreen({ navigation, route }) {
     defaultValues: { reason: null, details: '' },
     validate: (values) => validateFields(reportSchema, () => values),
   });
-  const liftGuard = useDiscardGuard(Boolean(form.formState.dirtyFields.details));
+  const closeForm = useDiscardGuard(Boolean(form.formState.dirtyFields.details));
 
   async function sendReport(fields) {
     await callFunction('createReport', { reportId, ...route.params, ...fields });
     showToast({ text: 'Thank you. Your report was sent.' });
-    liftGuard();
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -20,7 +20,7 @@ export function RunChat({ runId, now }) {
   const runView = useRun(runId);
   const { run, meetingPoint, isGoing, isHost, isLoading } = runView;
   // Offline, a past run's participation is unknown. Its messages are cached only if it was `going`.
-  const hasAccess = isGoing || (isLoading && (!run || hasRunEnded(run, now)));
+  const hasAccess = isGoing || (isLoading && Boolean(run) && hasRunEnded(run, now));
   const chat = useChat({ conversationId: runId, hasAccess, now });
   const announcement = useAnnouncement(isGoing && runId);
 
