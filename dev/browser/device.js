@@ -1,4 +1,5 @@
 import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { disableNetwork, getFirestore } from 'firebase/firestore';
 
 const BANNER_DURATION_MS = 5000;
 
@@ -29,6 +30,7 @@ export const device = {
   signIn: async (email, password) => {
     await signInWithEmailAndPassword(getAuth(), email, password);
   },
+  disconnect: () => disableNetwork(getFirestore()),
   tapNotification: (path) => emitDeviceEvent('notificationTap', path),
   openLink: (url) => emitDeviceEvent('link', url),
 };

@@ -27,6 +27,12 @@ const LAYERS = {
     needsEmulators: true,
     needsChromium: true,
   },
+  // Runs only when named.
+  screenshots: {
+    getCommandLine: (args) => ['playwright', 'test', '--config', 'test/screenshots', ...args],
+    needsEmulators: true,
+    needsChromium: true,
+  },
 };
 
 const ALL_JEST_LAYERS = { getCommandLine: () => ['jest'], needsEmulators: true };

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { launchApp, PHONE_INSETS } from '../e2e/support/fixtures.js';
+import { disconnectApp, launchApp, PHONE_INSETS } from '../e2e/support/fixtures.js';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LARGE_TEXT_SCALE = 2;
@@ -91,6 +91,7 @@ export function defineScene(name, { login, link, device, failingCallable, prepar
     await page.setViewportSize(VIEWPORTS[0]);
     await page.evaluate(scaleText, LARGE_TEXT_SCALE);
     await saveStableScreenshot(page, `${name}-large-text`);
+    await disconnectApp(page);
   });
 }
 

@@ -15,6 +15,11 @@ export function readDevice(page, recordName) {
   return page.evaluate((key) => window.kiezrunDevice[key], recordName);
 }
 
+/** The emulator goes on serving the listeners of a closed page, which slows every later write. */
+export function disconnectApp(page) {
+  return page.evaluate(() => window.kiezrunDevice.disconnect());
+}
+
 /** Opens the app on `page`, connected to the test emulators. */
 export async function launchApp(page, { user, path, insets, device } = {}) {
   await page.addInitScript(
@@ -27,14 +32,13 @@ export async function launchApp(page, { user, path, insets, device } = {}) {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
+  await page.goto(`/${path ?? ''}`);
   if (user) {
-    await page.goto('/');
     await page.evaluate(
       ([email, password]) => window.kiezrunDevice.signIn(email, password),
       [user.email, TEST_PASSWORD],
     );
   }
-  if (path || !user) await page.goto(`/${path ?? ''}`);
 }
 
 export const test = baseTest.extend({
@@ -65,6 +69,7 @@ export const test = baseTest.extend({
       await launchApp(page, { user, path, insets, device });
       return page;
     });
+    await Promise.all(contexts.flatMap((context) => context.pages()).map(disconnectApp));
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);
   },
