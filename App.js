@@ -25,7 +25,7 @@ const FONT_FILES = {
 
 preventAutoHideAsync();
 
-function ThemedStatusBar() {
+function AppStatusBar() {
   return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
 }
 
@@ -42,7 +42,7 @@ export default function App({ adapters }) {
             <ThemeProvider>
               <ConnectivityProvider>
                 <ToastProvider>
-                  <ThemedStatusBar />
+                  <AppStatusBar />
                   <ErrorBoundary FallbackComponent={ErrorScreen}>
                     <RootNavigator />
                   </ErrorBoundary>

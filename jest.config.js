@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
   'temporal-',
   'react-error-boundary',
+  'pretendard-std',
 ];
 
 const transformIgnorePatterns = [

@@ -29,7 +29,13 @@ export function Chip({ label, accessibilityLabel = label, isSelected, hasMenu = 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    paddingVertical: 3,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 34,
     flexDirection: 'row',
@@ -37,6 +43,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: 3,
     paddingHorizontal: 9,
+    paddingVertical: 4,
     borderRadius: RADII.capsule,
     borderWidth: 1,
     borderColor: colors.border,

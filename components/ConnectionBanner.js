@@ -11,7 +11,7 @@ const SLOW_CONNECTION_DELAY_MS = 4000;
 export function ConnectionBanner({
   isAwaitingServer = false,
   offlineText = 'You’re offline. Changes need a connection.',
-  style,
+  isInline = false,
 }) {
   const isOffline = useIsOffline();
   const isSlow = useDelayedFlag(isAwaitingServer && !isOffline, SLOW_CONNECTION_DELAY_MS);
@@ -21,7 +21,7 @@ export function ConnectionBanner({
       tone="warning"
       icon={isOffline ? 'cloud-offline-outline' : 'hourglass-outline'}
       text={isOffline ? offlineText : 'Slow connection. This may be out of date.'}
-      style={style ?? styles.fullWidth}
+      style={!isInline && styles.fullWidth}
     />
   );
 }

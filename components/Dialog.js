@@ -46,21 +46,21 @@ export function Dialog({ title, message, details, actions, cancelLabel = 'Cancel
       <Backdrop onPress={closeUnlessBusy} />
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Card style={styles.card}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <Text role="heading" variant="headline">
               {title}
             </Text>
             {message && <Text color="textBody">{message}</Text>}
             {details && <BulletList items={details} />}
+          </ScrollView>
+          <View style={styles.actions}>
             {isConnectionMissing && <Notice tone="warning" text="This needs a connection." />}
             <Notice tone="error" text={errorText} />
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} onPress={() => runDialogAction(action)} />
-              ))}
-              <Button label={cancelLabel} variant="plain" isDisabled={isBusy} onPress={onClose} />
-            </View>
-          </ScrollView>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} onPress={() => runDialogAction(action)} />
+            ))}
+            <Button label={cancelLabel} variant="plain" isDisabled={isBusy} onPress={onClose} />
+          </View>
         </Card>
       </View>
     </Overlay>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     borderRadius: RADII.sheet,
   },
-  content: { gap: 10, padding: 20, paddingBottom: 10 },
-  actions: { gap: 8, marginTop: 8 },
+  content: { gap: 10, padding: 20, paddingBottom: 8 },
+  actions: { gap: 8, paddingHorizontal: 20, paddingVertical: 10 },
 });

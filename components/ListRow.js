@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { createStylesHook } from '../contexts/ThemeContext';
@@ -6,6 +6,9 @@ import { useAction } from '../hooks/useAction';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// With less room than this, as with large text, the actions wrap below the title.
+const MIN_MAIN_WIDTH = 120;
 
 /**
  * A row with an `icon` tile or a `leading` element. `accessory` is part of the pressable area and
@@ -25,6 +28,8 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const [runAction, isPending] = useAction(onPress);
+  const { fontScale } = useWindowDimensions();
+  const mainStyle = [styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
   const hasChevron = onPress && !actions && accessory === undefined;
   const content = (
     <>
@@ -53,11 +58,11 @@ export function ListRow({
     <View style={styles.row}>
       {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
       {onPress ? (
-        <Touchable onPress={() => runAction()} style={styles.main} {...touchableProps}>
+        <Touchable onPress={() => runAction()} style={mainStyle} {...touchableProps}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
@@ -65,7 +70,6 @@ export function ListRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // With large text or on a narrow screen, the actions wrap below the title.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -76,7 +80,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   main: {
     flexGrow: 1,
-    flexBasis: 120,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../constants/layout';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
-import { SheetBackground, SheetHandle } from './SheetParts';
+import { SheetBackground, SheetHandle } from './SheetSurface';
 import { Text } from './Text';
 
 /** A modal bottom sheet. `label` names it for screen readers when it has no `title`. */

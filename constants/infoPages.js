@@ -33,7 +33,7 @@ export const INFO_PAGES = {
         'Your profile: name, photo, home city, pace and the date you joined.',
         'The runs you post and join, your friends, clubs, blocks and reports.',
         'Your messages, and when you last read each chat. They are not end-to-end encrypted.',
-        'Your notifications, their settings and your phone’s notification token.',
+        'Your notifications for 30 days, their settings and your phone’s notification token.',
         'Daily counts of your posts and requests, to limit spam.',
       ],
       'Who sees what': [

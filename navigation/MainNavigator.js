@@ -10,7 +10,7 @@ import { ModalProvider } from '../components/providers/ModalProvider';
 import { useModal } from '../contexts/ModalContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useNotificationSync } from '../hooks/useNotificationSync';
-import { StackNavigator } from './StackNavigator';
+import { MainStack } from './MainStack';
 
 function getNavigationTheme({ colors, isDark }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -51,7 +51,7 @@ export function MainNavigator(linkProps) {
       onReady={() => setIsReady(true)}
     >
       <ModalProvider>
-        <StackNavigator />
+        <MainStack />
         {isReady && <NavigationEffects navigationRef={navigationRef} {...linkProps} />}
       </ModalProvider>
     </NavigationContainer>

@@ -75,6 +75,7 @@ export function FriendsScreen() {
       <SearchInput
         ref={inputRef}
         label="Search runners by name"
+        placeholder="Find runners"
         value={searchText}
         onChangeText={setSearchText}
       />

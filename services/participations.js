@@ -24,7 +24,7 @@ function getGoingRunIds(participations = []) {
 
 /** Also erases the meeting point and the chat of each run that the user is no longer going to. */
 function createUpcomingCache() {
-  const cache = createCache('upcomingParticipations');
+  const cache = createCache(cacheKeys.upcomingParticipations);
   function write(localStore, result) {
     const goingRunIds = getGoingRunIds(result.data);
     getGoingRunIds(cache.read(localStore)?.data)

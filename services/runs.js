@@ -23,7 +23,7 @@ export const getSeriesSource = (seriesId) => createDocumentSource(`runSeries/${s
  * viewer's own runs stay, and so do the runs beyond the list's last loaded page.
  */
 function removeUnlistedRuns(localStore, previousRuns, { data, hasMore }) {
-  const participations = localStore.read('upcomingParticipations')?.data ?? [];
+  const participations = localStore.read(cacheKeys.upcomingParticipations)?.data ?? [];
   const keptRunIds = [...data.map(({ id }) => id), ...participations.map(({ runId }) => runId)];
   previousRuns
     .filter((run) => !keptRunIds.includes(run.id))

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 
-import { getBounds } from './mapRegions';
+import { getBounds, isInRegion } from './mapRegions';
 
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 60;
@@ -14,11 +14,23 @@ export function getZoom(region, viewWidth) {
   return Math.min(Math.max(Math.round(zoom), 0), MAX_CLUSTER_ZOOM);
 }
 
+function scaleRegion(region, factor) {
+  const { latitudeDelta, longitudeDelta } = region;
+  return {
+    ...region,
+    latitudeDelta: latitudeDelta * factor,
+    longitudeDelta: longitudeDelta * factor,
+  };
+}
+
 /**
  * Groups `pins` (`{ id, lat, lng }`) that would overlap at `zoom`. Returns `{ id, lat, lng, pins }` for
  * each group in and around `region`. Only the one zoom level is indexed.
  */
 export function clusterPins(pins, region, zoom) {
+  // The margin is several cluster radii wide, so that panning rarely regroups a visible pin.
+  const indexedRegion = scaleRegion(region, 2);
+  const nearbyPins = pins.filter((pin) => isInRegion(pin, indexedRegion));
   const index = new Supercluster({
     radius: CLUSTER_RADIUS_POINTS,
     extent: TILE_SIZE,
@@ -26,19 +38,14 @@ export function clusterPins(pins, region, zoom) {
     minZoom: zoom,
     maxZoom: zoom,
   }).load(
-    pins.map((pin) => ({
+    nearbyPins.map((pin) => ({
       type: 'Feature',
       properties: pin,
       geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
     })),
   );
-  const paddedRegion = {
-    ...region,
-    latitudeDelta: region.latitudeDelta * 1.5,
-    longitudeDelta: region.longitudeDelta * 1.5,
-  };
 
-  return index.getClusters(getBounds(paddedRegion), zoom).map((feature) => {
+  return index.getClusters(getBounds(scaleRegion(region, 1.5)), zoom).map((feature) => {
     const { cluster, cluster_id: clusterId } = feature.properties;
     const leaves = cluster ? index.getLeaves(clusterId, Infinity) : [feature];
     const [lng, lat] = feature.geometry.coordinates;

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useModal } from '../../contexts/ModalContext';
@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 
-/** `readOnlyText` replaces the composer. `children` stay above the messages. */
+/** `readOnlyText` replaces the composer. `children` stay above the messages while the keyboard is closed. */
 export function ChatLayout({
   chat,
   title,
@@ -25,6 +25,7 @@ export function ChatLayout({
 }) {
   const insets = useSafeAreaInsets();
   const { showModal } = useModal();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const listRef = useRef(null);
 
   function openMenu() {
@@ -62,7 +63,7 @@ export function ChatLayout({
         keyboardVerticalOffset={-insets.bottom}
         style={styles.body}
       >
-        {children && <View style={styles.pinned}>{children}</View>}
+        {children && !isKeyboardVisible && <View style={styles.pinned}>{children}</View>}
         <MessageList ref={listRef} chat={chat} {...listProps} />
         {readOnlyText ? (
           <BottomBar>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SCREEN_MARGIN } from '../../constants/layout';
+import { SCREEN_MARGIN } from '../../constants/layout';
 import { FLOATING_SHADOW } from '../../constants/theme';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { IconButton } from '../IconButton';
@@ -33,7 +33,7 @@ export function DiscoverControls({ listName, onChangeList, onRecenter, isAwaitin
           onPress={onRecenter}
         />
       </View>
-      <ConnectionBanner isAwaitingServer={isAwaitingServer} style={styles.banner} />
+      <ConnectionBanner isAwaitingServer={isAwaitingServer} isInline />
     </View>
   );
 }
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: 10 },
   toggle: { flex: 1, boxShadow: FLOATING_SHADOW },
-  banner: { borderRadius: RADII.field },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/layout';
 import { formatCount } from '../../utils/text';
 import { Button } from '../Button';
 import { Placeholder } from '../Placeholder';
@@ -16,7 +17,13 @@ export function MapRunList({ runs, runList, hasSelection, onClearSelection, now,
 
   const header = (
     <>
-      <Text role="heading" variant="section" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="section"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {isCounted ? countText : 'Runs in this area'}
       </Text>
       {hasSelection ? (

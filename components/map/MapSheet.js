@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
-import { SheetBackground, SheetHandle } from '../SheetParts';
+import { SheetBackground, SheetHandle } from '../SheetSurface';
 
 export const MAP_SHEET_INDEXES = { collapsed: 0, preview: 1, expanded: 2 };
 

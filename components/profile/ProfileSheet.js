@@ -3,6 +3,7 @@ import { useLiveData } from '../../hooks/useLiveData';
 import { usePersonMenuItems } from '../../hooks/usePersonMenuItems';
 import { getProfileSource } from '../../services/profiles';
 import { Button } from '../Button';
+import { ConnectionBanner } from '../ConnectionBanner';
 import { MenuItems } from '../MenuSheet';
 import { Placeholder } from '../Placeholder';
 import { Sheet } from '../Sheet';
@@ -37,6 +38,7 @@ export function ProfileSheet({ userId, extraItems = [], onClose }) {
       {profile ? (
         <>
           <ProfileSummary profile={profile} />
+          <ConnectionBanner isInline />
           <FriendshipButton userId={userId} onClose={onClose} />
           <MenuItems items={[...extraItems, ...menuItems]} onSelect={onClose} />
         </>

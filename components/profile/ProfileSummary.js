@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/layout';
 import { formatMemberSince } from '../../utils/dates';
 import { formatTypicalPace } from '../../utils/pace';
 import { joinDetails } from '../../utils/text';
@@ -11,7 +12,7 @@ export function ProfileSummary({ profile }) {
     <View style={styles.summary}>
       <Avatar id={profile.id} name={profile.displayName} photoUrl={profile.photoUrl} size={72} />
       <View style={styles.texts}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {profile.displayName}
         </Text>
         <Text color="textBody">{joinDetails(profile.homeCity, formatTypicalPace(profile))}</Text>

@@ -68,6 +68,6 @@ export function StartFields({ isSeries, onLayout }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  field: { flexGrow: 1, minWidth: 140 },
 });

@@ -138,7 +138,7 @@ test('a pace filter pages on until it finds a match', async ({ backend, openApp 
   await expect(getRow(page, 'Tuesday tempo')).toHaveCount(0);
 });
 
-test('a joined run opens offline with its meeting point, and Leave is refused', async ({
+test('a joined run opens offline with its meeting point, and Leave is disabled', async ({
   backend,
   openApp,
 }) => {
@@ -153,4 +153,43 @@ test('a joined run opens offline with its meeting point, and Leave is refused', 
   await expect(getVisibleText(page, 'Oderberger Str. 12')).toBeVisible();
   await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
   await expect(getButton(page, 'Leave')).toBeDisabled();
+});
+
+test('a runner joins the pace group that they tapped', async ({ backend, openApp }) => {
+  const hostPage = await openApp({
+    user: await backend.createUser('Anna', { paceMinSecPerKm: 345 }),
+  });
+  await startRunForm(hostPage, 'Club night');
+  await getButton(hostPage, 'Add a pace group').click();
+  await fillFields(hostPage, { 'Group 2 to': '645' });
+  await submitRunForm(hostPage);
+
+  const page = await openApp({ user: await backend.createUser('Ben', { paceMinSecPerKm: 330 }) });
+  await getRow(page, 'Club night').click();
+  const slowerGroup = page.getByRole('radio', { name: '6:00–6:45' });
+  await slowerGroup.click();
+  await getButton(page, 'Join').click();
+
+  await expect(getButton(page, 'Leave')).toBeVisible();
+  await expect(slowerGroup).toContainText('1 going · you');
+});
+
+test('dragging the map moves the pin and updates the suggested address', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp({ user: await backend.createUser('Anna') });
+  await startRunForm(page, 'Canal loop');
+  await expect(getField(page, 'Address')).toHaveValue(/Kottbusser Tor/);
+  await getButton(page, 'Change the meeting point').click();
+  const picker = page.getByRole('dialog');
+  await picker.getByTestId('map').dragTo(picker.getByTestId('map'), {
+    sourcePosition: { x: 350, y: 500 },
+    targetPosition: { x: 30, y: 30 },
+    steps: 5,
+  });
+  await expect(picker).not.toContainText('Kottbusser Tor');
+  await getButton(page, 'Meet here').click();
+
+  await expect(getField(page, 'Address')).toHaveValue(/^(?!.*Kottbusser Tor).+/);
 });

@@ -104,3 +104,29 @@ test('the export hands the user’s data to the share sheet', async ({ backend, 
     .poll(() => readDevice(page, 'sharedFiles'))
     .toMatchObject([{ json: expect.stringContaining('Anna Müller') }]);
 });
+
+test('a chat opens on its latest messages and pages back without moving', async ({
+  backend,
+  openApp,
+}) => {
+  const [anna, ben] = [await backend.createUser('Anna'), await backend.createUser('Ben')];
+  const conversationId = await backend.createFriendship(anna.userId, ben.userId);
+  const firstSentAt = Date.now() - 60_000;
+  for (let number = 1; number <= 40; number += 1) {
+    await backend.sendMessage(
+      anna.userId,
+      conversationId,
+      `Lap ${number}`,
+      new Date(firstSentAt + number),
+    );
+  }
+  const page = await openApp({ user: ben, path: `chats/${conversationId}` });
+  const oldestOfFirstPage = getButton(page, 'Anna: Lap 11');
+  await oldestOfFirstPage.waitFor();
+  await expect(getButton(page, 'Anna: Lap 10')).toHaveCount(0);
+
+  await oldestOfFirstPage.scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, 'Anna: Lap 1')).toHaveCount(1);
+  await expect(oldestOfFirstPage).toBeInViewport();
+});

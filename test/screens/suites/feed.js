@@ -90,6 +90,18 @@ describe('Feed', () => {
     expect(getRunTitles()).toEqual([RUN_TITLE]);
   });
 
+  test('keeps its cached runs and offers Retry when the update fails', async () => {
+    addRun(app.db);
+    await app.launch();
+    app.db.readErrorCodes.set('runs', 'internal');
+    await app.restart();
+    expect(getRunTitles()).toEqual([RUN_TITLE]);
+
+    app.db.readErrorCodes.clear();
+    await press('Couldn’t update. Retry');
+    expect(screen.queryByText('Couldn’t update. Retry')).toBeNull();
+  });
+
   test('keeps its runs under the pull-to-refresh spinner until the server answers', async () => {
     addRun(app.db);
     await app.launch();

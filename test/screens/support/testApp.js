@@ -11,9 +11,6 @@ import { flushUpdates } from './userActions';
 jest.mock('firebase/auth', () => require('../../fakes/firebase/auth'));
 jest.mock('firebase/firestore', () => require('../../fakes/firebase/firestore'));
 jest.mock('firebase/functions', () => require('../../fakes/firebase/functions'));
-jest.mock('pretendard-std/dist/public/static/PretendardStd-Regular.otf', () => 0);
-jest.mock('pretendard-std/dist/public/static/PretendardStd-SemiBold.otf', () => 0);
-jest.mock('pretendard-std/dist/public/static/PretendardStd-Bold.otf', () => 0);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 // With a cold transform cache, a file's first test also compiles React Native's lazy modules.

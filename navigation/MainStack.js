@@ -31,7 +31,7 @@ const createIdGetter =
   ({ params }) =>
     params[paramName];
 
-export function StackNavigator() {
+export function MainStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeNavigator} />
