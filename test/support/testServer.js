@@ -34,14 +34,15 @@ export class TestServer {
   }
 
   resetDependencies() {
-    const pushGateway = createPushGateway(this.db);
+    const clock = { now: () => this.now };
+    const pushGateway = createPushGateway(this.db, clock);
     /** `[{ userId, category, id, title, body, path, actorId }]` */
     this.sends = [];
     this.setTime(TEST_START_TIME);
     this.dependencies = {
       db: this.db,
       auth: this.auth,
-      clock: { now: () => this.now },
+      clock,
       pushGateway: {
         send: (userId, category, payload) => {
           this.sends.push({ userId, category, ...payload });

@@ -21,9 +21,17 @@ test('a send is stored as an unread notification', async () => {
       body: 'anna wants to be your friend',
       path: 'friends',
       actorId: 'anna',
+      expiresAt: expect.anything(),
       readAt: null,
     },
   ]);
+});
+
+test('a notification expires after 30 days', async () => {
+  await sendFriendRequest();
+
+  const [{ expiresAt }] = await server.listDocuments('profiles/ben/notifications');
+  expect(expiresAt.toDate()).toEqual(new Date('2027-03-03T08:00:00Z'));
 });
 
 test('a repeated id does not make a read notification unread', async () => {
