@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useModal } from '../contexts/ModalContext';
 import { useSession } from '../contexts/SessionContext';
@@ -12,13 +14,21 @@ const DELETION_EFFECTS = [
   'A club where you’re the only admin passes to its longest-standing member, or is deleted if empty.',
 ];
 
-/** Returns a function that deletes the account, or resumes its deletion, and signs out. */
-export function useDeleteAccount() {
+/**
+ * The query that deletes the account, or resumes its deletion, and signs out. The dialog starts it and
+ * the deletion screen observes it, so both share one call.
+ */
+export function useAccountDeletionQuery() {
   const { callFunction } = useSession();
   const endSession = useEndSession();
-  return async () => {
-    await callFunction('deleteAccount');
-    await endSession();
+  return {
+    queryKey: ['accountDeletion'],
+    async queryFn() {
+      await callFunction('deleteAccount');
+      await endSession();
+      return true;
+    },
+    retry: false,
   };
 }
 
@@ -26,7 +36,8 @@ export function useAccountActions() {
   const { shareSheet } = useAdapters();
   const { callFunction } = useSession();
   const { showDialog } = useModal();
-  const deleteAccount = useDeleteAccount();
+  const queryClient = useQueryClient();
+  const deletionQuery = useAccountDeletionQuery();
 
   async function exportData() {
     const accountData = await callFunction('exportAccountData');
@@ -46,7 +57,7 @@ export function useAccountActions() {
           label: 'Delete my account',
           variant: 'destructive',
           needsConnection: true,
-          onPress: deleteAccount,
+          onPress: () => queryClient.fetchQuery(deletionQuery),
         },
       ],
     });

@@ -10,7 +10,7 @@ import { buildChatRows } from '../utils/chat';
 import { useIsAppActive } from './useIsAppActive';
 import { useLiveData } from './useLiveData';
 
-export function useQueuedMessages() {
+function useQueuedMessages() {
   const { outbox } = useSession();
   return useSyncExternalStore(outbox.subscribe, outbox.getMessages);
 }

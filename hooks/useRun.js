@@ -7,7 +7,7 @@ import { getMeetingPointSource, getRunSource } from '../services/runs';
 import { useLiveData } from './useLiveData';
 
 /** The viewer's participation in any state, as `data`. Pass null for no run. */
-export function useParticipation(runId) {
+function useParticipation(runId) {
   const { userId } = useViewer();
   const activeParticipation = useOwnRuns().participationsByRunId.get(runId);
   const stored = useLiveData(

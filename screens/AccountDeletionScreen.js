@@ -1,20 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { StandaloneScreen } from '../components/StandaloneScreen';
-import { Button } from '../components/Button';
-import { useDeleteAccount } from '../hooks/useAccountActions';
+import { useAccountDeletionQuery } from '../hooks/useAccountActions';
 import { useEndSession } from '../hooks/useSignOut';
 import { getErrorText } from '../utils/errorText';
 
 /** Runs the account's deletion to its end. Each step can be repeated, so this also resumes one. */
 export function AccountDeletionScreen() {
-  const deleteAccount = useDeleteAccount();
   const endSession = useEndSession();
-  const { error, isFetching, refetch } = useQuery({
-    queryKey: ['accountDeletion'],
-    queryFn: () => deleteAccount().then(() => true),
-  });
+  const { error, isFetching, refetch } = useQuery(useAccountDeletionQuery());
   const hasFailed = Boolean(error) && !isFetching;
 
   return (

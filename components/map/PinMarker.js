@@ -2,7 +2,7 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 
-export const PIN_MARKER_SIZE = { width: 36, height: 84 };
+const PIN_MARKER_SIZE = { width: 36, height: 84 };
 
 /** A pin whose tip is at the center of its box. */
 export function PinMarker() {

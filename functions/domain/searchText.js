@@ -7,7 +7,7 @@ const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'a', œ: 'o', ø: 'o', ł: 'l', đ: 
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Folds case, accents and umlaut spellings: "Müller", "Mueller" and "MULLER" become "muller". */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .toLowerCase()
     .normalize('NFD')

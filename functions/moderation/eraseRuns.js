@@ -10,7 +10,7 @@ import { moderationQueryShapes } from './queryShapes.js';
 /** An `in` filter takes 30 values, and each run has two notification paths. */
 export const MAX_RUNS_PER_ERASURE = 15;
 
-export const ERASED_RUN_TITLE = 'Deleted run';
+const ERASED_RUN_TITLE = 'Deleted run';
 
 function groupBySeries(runs) {
   const runsByKey = new Map();

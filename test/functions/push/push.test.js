@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { DAY_MS } from '../../../functions/domain/recurrence.js';
 import { createPushGateway } from '../../../functions/push/createPushGateway.js';
 import { setUpTestServer } from '../../support/testServer.js';
 
@@ -31,7 +32,7 @@ test('a notification expires after 30 days', async () => {
   await sendFriendRequest();
 
   const [{ expiresAt }] = await server.listDocuments('profiles/ben/notifications');
-  expect(expiresAt.toDate()).toEqual(new Date('2027-03-03T08:00:00Z'));
+  expect((expiresAt.toMillis() - server.now) / DAY_MS).toBe(30);
 });
 
 test('a repeated id does not make a read notification unread', async () => {

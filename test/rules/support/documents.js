@@ -2,7 +2,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 
 export const PAST_DATE = new Date('2020-03-01T10:00:00Z');
-export const START_DATE = new Date('2020-03-02T17:30:00Z');
+const START_DATE = new Date('2020-03-02T17:30:00Z');
 
 export function buildProfile(overrides) {
   return {

@@ -18,7 +18,6 @@ import {
   typeText,
 } from '../support/userActions';
 
-const AUTOMATIC_RETRY_DELAY_MS = 1000;
 const TOKEN_REMOVAL_TIMEOUT_MS = 3000;
 
 async function openAccount() {
@@ -70,12 +69,24 @@ describe('Deleting the account', () => {
     expect(app.adapters.storage.getContents()).toBe('');
   });
 
+  test('makes one call although the deletion screen opens meanwhile', async () => {
+    app.functions.handlers.deleteAccount = () => {
+      app.db.set('deletedUsers/lena', { deletedAt: new Date() });
+      return new Promise(() => {});
+    };
+    await openAccount();
+    await press('Delete account');
+    await press('Delete my account');
+
+    expect(getHeading('Deleting your account')).toBeOnTheScreen();
+    expect(app.functions.getInputs('deleteAccount')).toHaveLength(1);
+  });
+
   test('resumes at launch after an interruption, with Retry', async () => {
     app.db.set('deletedUsers/lena', { deletedAt: new Date() });
     app.functions.handlers.deleteAccount = () =>
       Promise.reject(createFirebaseError('functions/unavailable'));
     await app.launch();
-    await advanceTime(AUTOMATIC_RETRY_DELAY_MS);
     expect(getHeading('Your account isn’t fully deleted yet')).toBeOnTheScreen();
 
     delete app.functions.handlers.deleteAccount;
