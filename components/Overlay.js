@@ -25,6 +25,7 @@ export function Overlay({ label, onClose, children }) {
         entering={ENTER_ANIMATION}
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}

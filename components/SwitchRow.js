@@ -13,7 +13,7 @@ export function SwitchRow({ icon, title, subtitle, value, isDisabled = false, on
       subtitle={subtitle}
       actions={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

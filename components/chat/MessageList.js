@@ -21,7 +21,7 @@ export function MessageList({ ref, chat, empty, ...rowProps }) {
     <Button isCompact variant="link" label="Couldn’t load more. Retry" onPress={chat.retry} />
   ) : (
     chat.hasMore && (
-      <ActivityIndicator aria-label="Loading earlier messages" style={styles.spinner} />
+      <ActivityIndicator accessibilityLabel="Loading earlier messages" style={styles.spinner} />
     )
   );
 

@@ -43,7 +43,7 @@ export function PaceGroups({ runView: { run, participation, state }, chosenPaceS
     <View>
       <View style={styles.header}>
         <SectionTitle style={styles.title}>Pace groups</SectionTitle>
-        {isSaving && <ActivityIndicator aria-label="Saving" />}
+        {isSaving && <ActivityIndicator accessibilityLabel="Saving" />}
       </View>
       <View role="radiogroup" aria-label="Pace groups" style={styles.groups}>
         {run.paceGroups.map((group, groupIndex) => {
