@@ -33,7 +33,7 @@ export function useDiscoverMap(coveredHeight) {
   const moveTo = (center, span) =>
     mapRef.current.animateToRegion(getRegionAbove(center, span, view));
 
-  function recenter() {
+  function recenterMap() {
     if (position) {
       moveTo(position, REGION_SPANS.district);
       return;
@@ -42,7 +42,7 @@ export function useDiscoverMap(coveredHeight) {
     showToast({ text: `No location available, so this is ${homeCity.name}.` });
   }
 
-  const centerOnPosition = useEffectEvent(recenter);
+  const centerOnPosition = useEffectEvent(recenterMap);
   useEffect(() => {
     if (position) centerOnPosition();
   }, [position]);
@@ -51,5 +51,5 @@ export function useDiscoverMap(coveredHeight) {
     () => getCity(getRegionInfo(getUncoveredCenter(region, view)).cityId),
     [region, view],
   );
-  return { mapRef, initialRegion, region, setRegion, city, moveTo, recenter };
+  return { mapRef, initialRegion, region, setRegion, city, moveTo, recenterMap };
 }

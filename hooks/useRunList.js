@@ -64,7 +64,7 @@ export function useRunList({ scope: { field, value }, filters = NO_FILTERS, page
 
   if (isRefreshRequested && (isLive || error)) setIsRefreshRequested(false);
 
-  function refresh() {
+  function refreshList() {
     setOpenedAt(Date.now());
     setIsRefreshRequested(true);
   }
@@ -78,7 +78,7 @@ export function useRunList({ scope: { field, value }, filters = NO_FILTERS, page
     hasMore,
     error,
     retry,
-    refresh,
+    refreshList,
     loadMore: loadNextPage,
   };
 }

@@ -37,7 +37,7 @@ export function DiscoverScreen() {
   const [listName, setListName] = useState('runs');
   const [selectedRunIds, setSelectedRunIds] = useState([]);
 
-  const { mapRef, initialRegion, region, setRegion, city, moveTo, recenter } = useDiscoverMap(
+  const { mapRef, initialRegion, region, setRegion, city, moveTo, recenterMap } = useDiscoverMap(
     heights.preview - DISCOVER_CONTROLS_HEIGHT - insets.top,
   );
   const scope = { field: 'cityId', value: city.id };
@@ -71,7 +71,7 @@ export function DiscoverScreen() {
       <DiscoverControls
         listName={listName}
         onChangeList={setListName}
-        onRecenter={recenter}
+        onRecenter={recenterMap}
         isAwaitingServer={!runList.isLive}
       />
       {listName === 'runs' ? (

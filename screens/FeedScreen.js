@@ -75,7 +75,7 @@ export function FeedScreen({ navigation }) {
         refreshControl={
           <RefreshControl
             refreshing={runList.isRefreshing && !isOffline}
-            onRefresh={runList.refresh}
+            onRefresh={runList.refreshList}
             tintColor={colors.accentText}
           />
         }

@@ -33,7 +33,7 @@ function observeMessages(db, { shape }, callbacks) {
   let isLoadingMore = false;
   let isClosed = false;
 
-  const publish = () => callbacks.onData({ data: documents.map(readMessage), hasMore });
+  const publishResult = () => callbacks.onData({ data: documents.map(readMessage), hasMore });
 
   function onServerSnapshot({ docs: latestDocuments }) {
     const isFull = latestDocuments.length === shape.limit;
@@ -43,7 +43,7 @@ function observeMessages(db, { shape }, callbacks) {
     if (olderDocuments.length === 0) hasMore = isFull;
     const latestIds = new Set(latestDocuments.map(({ id }) => id));
     documents = [...latestDocuments, ...olderDocuments.filter(({ id }) => !latestIds.has(id))];
-    publish();
+    publishResult();
   }
 
   async function loadMore() {
@@ -55,7 +55,7 @@ function observeMessages(db, { shape }, callbacks) {
       if (isClosed || documents.at(-1)?.id !== cursor.id) return;
       documents = [...documents, ...page.docs];
       hasMore = page.size === shape.limit;
-      publish();
+      publishResult();
     } catch (error) {
       if (!isClosed) callbacks.onError(error);
     } finally {

@@ -41,7 +41,7 @@ export function observeQuery(db, { shape }, callbacks) {
     pages.splice(pageIndex).forEach((page) => page.unsubscribe());
   }
 
-  function publish() {
+  function publishResult() {
     if (pages.some((page) => !page.documents)) return;
     // Pages update one after another, so a row that moves can briefly be in two of them.
     const rowsById = new Map(pages.flatMap((page) => page.rows).map((row) => [row.id, row]));
@@ -63,7 +63,7 @@ export function observeQuery(db, { shape }, callbacks) {
       else if (nextPage && getPosition(nextPage.cursor) !== getPosition(lastDocument)) {
         openPage(pageIndex + 1, lastDocument);
       }
-      publish();
+      publishResult();
     }
 
     const pageQuery = buildQuery(db, { ...shape, limit: size }, cursor);

@@ -33,7 +33,7 @@ export function createOutbox({ localStore, deliver }) {
     );
   }
 
-  async function flush() {
+  async function flushQueue() {
     if (isFlushing) return;
     isFlushing = true;
     clearTimeout(retryTimer);
@@ -46,7 +46,7 @@ export function createOutbox({ localStore, deliver }) {
         if (isStarted) await (isDelivered ? remove : markFailed)(message.clientId);
       }
     } catch {
-      if (isStarted) retryTimer = setTimeout(flush, OUTBOX_RETRY_DELAY_MS);
+      if (isStarted) retryTimer = setTimeout(flushQueue, OUTBOX_RETRY_DELAY_MS);
     } finally {
       isFlushing = false;
     }
@@ -56,13 +56,13 @@ export function createOutbox({ localStore, deliver }) {
   function enqueue({ clientId, conversationId, body }) {
     const message = { clientId, conversationId, body, queuedAt: Date.now(), isFailed: false };
     const write = setMessages([...omitMessage(clientId), message]);
-    flush();
+    flushQueue();
     return write;
   }
 
   function start() {
     isStarted = true;
-    flush();
+    flushQueue();
   }
 
   function stop() {

@@ -10,9 +10,9 @@ export function ClubMemberRow({ member: { clubId, userId, role, state }, canMana
   const isAdmin = role === 'admin';
 
   if (state === 'requested') {
-    const respond = (isApproved) =>
+    const respondToRequest = (isApproved) =>
       callFunction('respondToClubRequest', { clubId, userId, isApproved });
-    return <RequestRow userId={userId} onRespond={respond} />;
+    return <RequestRow userId={userId} onRespond={respondToRequest} />;
   }
 
   const confirmRemoval = () =>

@@ -60,7 +60,7 @@ defineScene('discover-selected', {
     await page.context().grantPermissions(['geolocation']);
     await page.context().setGeolocation({ latitude: 52.505, longitude: 13.45 });
     await openTab(page, 'Discover');
-    await getButton(page, /^Pin: Bridges at dusk/).click();
+    await getButton(page, /^Pin: Treptow tempo/).click();
   },
   expectedText: '1 run here',
 });
