@@ -68,7 +68,9 @@ export function CoverLayout({
           {children}
         </View>
       </ScrollView>
-      <ConnectionBanner isAwaitingServer={isAwaitingServer} />
+      <View style={!footer && [styles.floatingBanner, { bottom: insets.bottom + 8 }]}>
+        <ConnectionBanner isAwaitingServer={isAwaitingServer} isInline={!footer} />
+      </View>
       {footer}
     </View>
   );
@@ -89,6 +91,12 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
+  },
+  floatingBanner: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    pointerEvents: 'none',
   },
   title: { flex: 1 },
   content: { gap: 10, padding: SCREEN_MARGIN },

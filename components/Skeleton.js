@@ -36,12 +36,31 @@ function RowSkeleton() {
   );
 }
 
-/** `shape` is `card` or `row`. */
-export function Skeleton({ shape = 'row', count = shape === 'card' ? 3 : 6, style }) {
+function DetailSkeleton() {
   const styles = useStyles();
-  const Item = shape === 'card' ? RunCardSkeleton : RowSkeleton;
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={[styles.list, style]}>
+    <>
+      <SkeletonBlock style={styles.detailCover} />
+      <SkeletonBlock style={styles.titleLine} />
+      <SkeletonBlock style={styles.tiles} />
+      <RowSkeleton />
+      <RowSkeleton />
+    </>
+  );
+}
+
+const SHAPES = {
+  row: { Item: RowSkeleton, defaultCount: 6 },
+  card: { Item: RunCardSkeleton, defaultCount: 3 },
+  detail: { Item: DetailSkeleton, defaultCount: 1 },
+};
+
+/** `shape` is a key of `SHAPES`. */
+export function Skeleton({ shape = 'row', count = SHAPES[shape].defaultCount }) {
+  const styles = useStyles();
+  const { Item } = SHAPES[shape];
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: count }, (_, index) => (
         <Item key={index} />
       ))}
@@ -53,6 +72,7 @@ const useStyles = createStylesHook((colors) => ({
   list: { gap: 12, paddingVertical: 12, overflow: 'hidden' },
   block: { borderRadius: RADII.tile, backgroundColor: colors.surfaceControl },
   cover: { height: 68, borderRadius: 0 },
+  detailCover: { height: 110, borderRadius: RADII.card },
   cardBody: { gap: 8, padding: 12 },
   titleLine: { width: '60%', height: 16 },
   subtitleLine: { width: '35%', height: 12 },

@@ -57,7 +57,9 @@ function ClubPage({ club, isLive }) {
 export function ClubScreen({ route }) {
   const clubState = useLiveData(getClubSource(route.params.clubId));
   if (!clubState.data)
-    return <PlaceholderScreen state={clubState} unavailable={UNAVAILABLE_CLUB} />;
+    return (
+      <PlaceholderScreen state={clubState} skeletonShape="detail" unavailable={UNAVAILABLE_CLUB} />
+    );
   return <ClubPage club={clubState.data} isLive={clubState.isLive} />;
 }
 

@@ -66,12 +66,13 @@ function SearchResults({ searchQuery }) {
 }
 
 export function FriendsScreen() {
+  const { isLoading } = useViewer();
   const inputRef = useRef(null);
   const [searchText, setSearchText] = useState('');
   const searchQuery = searchText.trim();
 
   return (
-    <Screen header={<DrawerHeader title="Friends" />}>
+    <Screen header={<DrawerHeader title="Friends" />} isAwaitingServer={isLoading}>
       <SearchInput
         ref={inputRef}
         label="Search runners by name"

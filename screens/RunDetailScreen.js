@@ -75,7 +75,9 @@ export function RunDetailScreen({ route }) {
   const runView = useRun(route.params.runId);
 
   if (!runView.run) {
-    return <PlaceholderScreen state={runView} skeletonShape="card" unavailable={UNAVAILABLE_RUN} />;
+    return (
+      <PlaceholderScreen state={runView} skeletonShape="detail" unavailable={UNAVAILABLE_RUN} />
+    );
   }
   const RunContent = isRunUpcoming(runView.run, now) ? UpcomingRun : EndedRun;
   return <RunContent runView={runView} now={now} />;

@@ -30,6 +30,10 @@ defineScene('sign-in-link-sent', {
   },
   expectedText: 'We sent a link',
 });
+defineScene('create-account', {
+  prepare: tapButtons('Create an account', 'Create account'),
+  expectedText: 'Enter your email address.',
+});
 defineScene('profile-setup', { login: 'setup', expectedText: 'Display name' });
 defineScene('profile-city', {
   login: 'setup',

@@ -11,6 +11,8 @@ defineRunScene('run-full', 'tom', 'clubWeekly', 'Join waitlist');
 defineRunScene('run-pending', 'lena', 'requestRun', 'Withdraw');
 defineRunScene('run-invited', 'lena', 'privateRun', 'Turn down');
 defineRunScene('run-host', 'mara', 'hostedRequestRun', 'Approve all');
+defineRunScene('run-waitlisted', 'guest', 'clubWeekly', 'Waitlist #6');
+defineRunScene('run-removed', 'guest', 'canalLoop', 'didn’t work out');
 defineRunScene('run-long', 'tom', 'longRun', 'is hosting');
 defineRunScene('run-cancelled', 'lena', 'cancelled', 'This run was cancelled');
 defineRunScene('run-finished', 'lena', 'past', 'This run has finished');

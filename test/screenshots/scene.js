@@ -10,7 +10,10 @@ const VIEWPORTS = [
   { width: 320, height: 700 },
 ];
 
-const getSceneId = (key) => JSON.parse(process.env.SCENE_IDS)[key];
+/** `link` is a collection and either a key of the seeded ids or an id. */
+export function getLinkPath(link) {
+  return link && `${link[0]}/${JSON.parse(process.env.SCENE_IDS)[link[1]] ?? link[1]}`;
+}
 
 /** Leaves matching requests unanswered, as a very slow connection does. */
 export const stallRequests = (page, urlPattern) => page.route(urlPattern, () => {});
@@ -72,7 +75,7 @@ export function defineScene(name, { login, link, device, failingCallable, prepar
     if (failingCallable) await page.route(`**/${failingCallable}`, (route) => route.abort());
     await launchApp(page, {
       user: login && { email: `${login}@example.com` },
-      path: link && `${link[0]}/${getSceneId(link[1]) ?? link[1]}`,
+      path: getLinkPath(link),
       insets: PHONE_INSETS,
       device,
     });

@@ -55,6 +55,12 @@ export default async function seedScenes() {
   await backend.createLogin('deleting', 'deleting@example.com');
   await backend.db.doc('deletedUsers/deleting').set({ deletedAt: new Date() });
 
+  await backend.createLogin('guest', 'guest@example.com');
+  await backend.createProfile('guest', { displayName: 'Sam Novak' });
+  await backend.call('guest', 'joinWaitlist', { runId: runIds.clubWeekly });
+  await backend.call('guest', 'joinRun', { runId: runIds.canalLoop });
+  await backend.call('mara', 'removeAttendee', { runId: runIds.canalLoop, userId: 'guest' });
+
   const runs = await backend.listDocuments('runs');
   const findRunId = (title) =>
     runs.filter((run) => run.title === title).sort((a, b) => a.startsAt - b.startsAt)[0].id;
