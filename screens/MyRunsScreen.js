@@ -17,9 +17,9 @@ import { useNow } from '../hooks/useNow';
 
 const PERIOD_LABELS = { upcoming: 'Upcoming', past: 'Past' };
 
-function UpcomingRuns({ now }) {
+function OwnRunList({ rows, empty, ...listProps }) {
   const navigation = useNavigation();
-  const rows = useUpcomingRunRows(now);
+  const action = { label: 'Find a run', onPress: () => navigation.navigate('Feed') };
   return (
     <List
       hasTabBar
@@ -27,6 +27,17 @@ function UpcomingRuns({ now }) {
       data={rows.data}
       initialNumToRender={4}
       skeletonShape="card"
+      empty={{ ...empty, action }}
+      {...listProps}
+    />
+  );
+}
+
+function UpcomingRuns({ now }) {
+  const rows = useUpcomingRunRows(now);
+  return (
+    <OwnRunList
+      rows={rows}
       renderItem={({ item: { run, sectionTitle } }) => (
         <>
           {sectionTitle && <SectionTitle>{sectionTitle}</SectionTitle>}
@@ -37,7 +48,6 @@ function UpcomingRuns({ now }) {
         icon: 'calendar',
         title: 'Nothing planned yet',
         message: 'Runs that you join or host show up here.',
-        action: { label: 'Find a run', onPress: () => navigation.navigate('Feed') },
       }}
     />
   );
@@ -47,12 +57,8 @@ function PastRuns({ now }) {
   const navigation = useNavigation();
   const rows = usePastRunRows(now);
   return (
-    <List
-      hasTabBar
-      state={rows}
-      data={rows.data}
-      initialNumToRender={4}
-      skeletonShape="card"
+    <OwnRunList
+      rows={rows}
       style={styles.pastList}
       renderItem={({ item: { run } }) => (
         <>
@@ -74,7 +80,6 @@ function PastRuns({ now }) {
         icon: 'flag',
         title: 'No past runs yet',
         message: 'After a run, you can post it again from here.',
-        action: { label: 'Find a run', onPress: () => navigation.navigate('Feed') },
       }}
     />
   );
